@@ -1,0 +1,3 @@
+export const helloClientEvents = {};
+
+export const helloServerEvents = {};

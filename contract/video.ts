@@ -1,0 +1,3 @@
+export const videoClientEvents = {};
+
+export const videoServerEvents = {};
