@@ -1,0 +1,3 @@
+import type { RoutePlugin } from '../routes/route-plugin';
+
+export const adminConsole: RoutePlugin = async () => {};

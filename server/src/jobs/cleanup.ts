@@ -1,0 +1,14 @@
+import type { Job } from './scheduler';
+import { eraseExpiredAgeLocks } from '../services/age-lock-expiry';
+import { deleteOldEvidence } from '../services/evidence-cleanup';
+import { deleteUnusedPhotos } from '../services/photo-cleanup';
+import { deleteExpiredCredentials } from '../services/session-cleanup';
+
+const CLEANUP_INTERVAL_MS = 5 * 60 * 1000;
+
+export const cleanupJobs: Job[] = [
+  deleteExpiredCredentials,
+  deleteOldEvidence,
+  deleteUnusedPhotos,
+  eraseExpiredAgeLocks,
+].map((run) => ({ run, intervalMs: CLEANUP_INTERVAL_MS }));

@@ -1,0 +1,5 @@
+import { executeStatement, type Queryable } from './database';
+
+export async function pingDatabase(db: Queryable): Promise<void> {
+  await executeStatement(db, 'SELECT 1');
+}

@@ -1,0 +1,3 @@
+import type { RoutePlugin } from './route-plugin';
+
+export const likeRoutes: RoutePlugin = async () => {};
