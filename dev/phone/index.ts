@@ -1,0 +1,31 @@
+import { phoneCacheStorage, phoneSecureStorage } from '@/adapters/phone-storage';
+import { createServerTransport } from '@/adapters/server-transport';
+import type { VideoPlatform } from '@/adapters/video-room';
+import PromotionAdSlot from '@/components/ads/promotion-ad-slot';
+import { registerApp } from '@/register-app';
+import { isRunningInExpoGo } from 'expo';
+import { Linking } from 'react-native';
+
+import appConfig from '../../app.json';
+import { createFakeBilling } from '../../test/fakes/fake-billing';
+import { FakePushGateway } from '../fakes/fake-push-gateway';
+import { fakeVideo } from '../fakes/fake-video';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set. Start this entry point with `npm run dev`.');
+
+function loadPhoneVideo(): VideoPlatform {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Importing react-native-webrtc throws in Expo Go.
+  return (require('@/adapters/phone-video') as typeof import('@/adapters/phone-video')).phoneVideo;
+}
+
+registerApp({
+  transport: createServerTransport(apiUrl, appConfig.expo.version),
+  secureStorage: phoneSecureStorage,
+  cacheStorage: phoneCacheStorage,
+  openSettings: () => Linking.openSettings(),
+  video: isRunningInExpoGo() ? fakeVideo : loadPhoneVideo(),
+  billing: createFakeBilling(apiUrl),
+  pushGateway: new FakePushGateway(),
+  AdSlot: PromotionAdSlot,
+});

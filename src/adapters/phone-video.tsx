@@ -1,0 +1,3 @@
+import type { VideoPlatform } from '@/adapters/video-room';
+
+export const phoneVideo: VideoPlatform = {};

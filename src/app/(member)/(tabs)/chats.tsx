@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import SafeScreen from '@/components/ui/safe-screen';
+import ScreenHeader from '@/components/ui/screen-header';
+
+export default function ChatsScreen(): ReactNode {
+  return (
+    <SafeScreen>
+      <ScreenHeader title="Chats" />
+    </SafeScreen>
+  );
+}

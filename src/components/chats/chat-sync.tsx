@@ -1,0 +1,3 @@
+export default function ChatSync(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function InviteHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function MatchHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function BannerHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function RushHost(): null {
+  return null;
+}

@@ -1,0 +1,79 @@
+import type { Account } from '@charmade/contract/accounts';
+import type { ErrorReply } from '@charmade/contract/errors';
+import type { SessionTokens } from '@charmade/contract/sessions';
+import type { FetchQueryOptions, QueryClient } from '@tanstack/react-query';
+
+import type { AppDependencies } from '@/adapters/app-dependencies';
+import { createTokenStore, type TokenStore } from '@/adapters/token-store';
+import { getAccount } from '@/repositories/accounts';
+import { type ApiClient, createApiClient } from '@/repositories/api-client';
+import { createSocketClient, type SocketClient } from '@/repositories/socket-client';
+import { createQueryClient, restoreQueryCache } from '@/stores/query-cache';
+import { useSessionStore } from '@/stores/session';
+
+export const ACCOUNT_QUERY_KEY = ['account'];
+
+/** The entry point's dependencies, and the long-lived objects built on them. */
+export interface AppServices extends AppDependencies {
+  api: ApiClient;
+  socket: SocketClient;
+  queryClient: QueryClient;
+  tokenStore: TokenStore;
+  restoreSession(): Promise<void>;
+  startSession(tokens: SessionTokens): Promise<void>;
+  /** Erases the tokens and every cache on this phone. It does not call the server. */
+  endSession(): Promise<void>;
+}
+
+export function createAccountQuery(api: ApiClient): FetchQueryOptions<Account> {
+  return { queryKey: ACCOUNT_QUERY_KEY, queryFn: () => getAccount(api), meta: { isPersisted: true } };
+}
+
+export function createAppServices(dependencies: AppDependencies): AppServices {
+  const { transport, secureStorage, cacheStorage } = dependencies;
+  const queryClient = createQueryClient();
+  const tokenStore = createTokenStore(secureStorage);
+  const api = createApiClient({
+    http: transport.http,
+    tokenStore,
+    onUnauthorized: endSession,
+    onRefusal: applyRefusal,
+  });
+  const socket = createSocketClient({ socket: transport.socket, tokenStore, api, onRefusal: applyRefusal });
+
+  function clearCaches(): Promise<void> {
+    queryClient.clear();
+    return cacheStorage.clear();
+  }
+
+  function applyRefusal({ code, status }: ErrorReply): void {
+    if (code === 'update_required') useSessionStore.setState({ isAppOutdated: true });
+    if (status) {
+      useSessionStore.setState({ blockedStatus: status });
+      // Without a cached account, a restart cannot show any screen before the server has answered.
+      void clearCaches();
+    }
+  }
+
+  async function restoreSession(): Promise<void> {
+    // Unreadable tokens lead to Welcome, and an unreadable cache is fetched again.
+    await Promise.allSettled([tokenStore.restoreTokens(), restoreQueryCache(queryClient, cacheStorage)]);
+    useSessionStore.setState({ status: tokenStore.getTokens() ? 'signed_in' : 'signed_out' });
+  }
+
+  async function startSession(tokens: SessionTokens): Promise<void> {
+    useSessionStore.setState({ blockedStatus: null });
+    await clearCaches();
+    await tokenStore.saveTokens(tokens);
+    await queryClient.prefetchQuery(createAccountQuery(api));
+    useSessionStore.setState({ status: 'signed_in' });
+  }
+
+  async function endSession(): Promise<void> {
+    socket.disconnect();
+    useSessionStore.setState({ status: 'signed_out', blockedStatus: null });
+    await Promise.all([tokenStore.clearTokens(), clearCaches()]);
+  }
+
+  return { ...dependencies, api, socket, queryClient, tokenStore, restoreSession, startSession, endSession };
+}

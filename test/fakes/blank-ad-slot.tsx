@@ -1,0 +1,3 @@
+export default function BlankAdSlot(): null {
+  return null;
+}

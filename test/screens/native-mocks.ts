@@ -1,0 +1,10 @@
+// Third-party libraries with native code, each replaced by the mock that it ships.
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+
+// FlashList renders no row until it has measured its viewport.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 375, height: 667 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 375, height: 667 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}));
