@@ -1,6 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 
-import { phoneCacheStorage, phoneSecureStorage } from '@/adapters/phone-storage';
+import { phoneSecureStorage } from '@/adapters/phone-secure-storage';
 import { phoneVideo } from '@/adapters/phone-video';
 import { createServerTransport } from '@/adapters/server-transport';
 import PromotionAdSlot from '@/components/ads/promotion-ad-slot';
@@ -14,7 +15,7 @@ if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's ad
 registerApp({
   transport: createServerTransport(apiUrl, appConfig.expo.version),
   secureStorage: phoneSecureStorage,
-  cacheStorage: phoneCacheStorage,
+  cacheStorage: AsyncStorage,
   openSettings: () => Linking.openSettings(),
   video: phoneVideo,
   billing: null,

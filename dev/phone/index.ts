@@ -1,4 +1,5 @@
-import { phoneCacheStorage, phoneSecureStorage } from '@/adapters/phone-storage';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { phoneSecureStorage } from '@/adapters/phone-secure-storage';
 import { createServerTransport } from '@/adapters/server-transport';
 import type { VideoPlatform } from '@/adapters/video-room';
 import PromotionAdSlot from '@/components/ads/promotion-ad-slot';
@@ -22,7 +23,7 @@ function loadPhoneVideo(): VideoPlatform {
 registerApp({
   transport: createServerTransport(apiUrl, appConfig.expo.version),
   secureStorage: phoneSecureStorage,
-  cacheStorage: phoneCacheStorage,
+  cacheStorage: AsyncStorage,
   openSettings: () => Linking.openSettings(),
   video: isRunningInExpoGo() ? fakeVideo : loadPhoneVideo(),
   billing: createFakeBilling(apiUrl),

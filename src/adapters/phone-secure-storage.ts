@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
-import type { CacheStorage, KeyValueStorage } from '@/adapters/storage';
+import type { KeyValueStorage } from '@/adapters/storage';
 
 // Readable while the phone is locked, and never copied to another phone by a backup.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -10,13 +9,4 @@ export const phoneSecureStorage: KeyValueStorage = {
   getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
   setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
   removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
-};
-
-export const phoneCacheStorage: CacheStorage = {
-  ...AsyncStorage,
-  // On iOS, AsyncStorage.clear rejects when nothing has been stored yet.
-  async clear() {
-    const keys = await AsyncStorage.getAllKeys();
-    await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
-  },
 };
