@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import { createPageSchema } from './pages';
+import { idSchema, timestampSchema } from './primitives';
+
+/** Holds no photo, because a block ends access to photos in both directions. */
+const blockSchema = z.object({
+  userId: idSchema,
+  displayName: z.string(),
+  blockedAt: timestampSchema,
+});
+export type Block = z.infer<typeof blockSchema>;
+
+export const blockPageSchema = createPageSchema(blockSchema);

@@ -1,0 +1,58 @@
+import type { Block } from '@charmade/contract/blocks';
+import type { Page } from '@charmade/contract/pages';
+import { idSchema, timestampSchema } from '@charmade/contract/primitives';
+import { z } from 'zod';
+
+import type { ServiceContext } from './context';
+import { endSharedActivity } from './shared-activity';
+import { toUserSummary } from './user-summaries';
+import { ApiError } from '../lib/api-error';
+import { createPage, decodeCursor } from '../lib/cursors';
+import {
+  deleteBlock,
+  findConversationPartnerId,
+  insertUnmatch,
+  listBlockRows,
+  upsertBlock,
+} from '../repositories/blocks';
+import { runInTransaction } from '../repositories/database';
+import { lockUsers } from '../repositories/users';
+
+const PAGE_SIZE = 50;
+
+const sortKeySchema = z.tuple([timestampSchema, idSchema]);
+
+/** Succeeds alike when the other user has blocked, unmatched or been banned, so the reply reveals none of those. */
+export async function blockUser(context: ServiceContext, blockerId: string, blockedId: string): Promise<void> {
+  if (blockerId === blockedId) throw new ApiError(400, 'invalid_input', "You can't block yourself.");
+  await runInTransaction(context.pool, async (db) => {
+    await lockUsers(db, [blockerId, blockedId]);
+    const isBlocked = await upsertBlock(db, blockerId, blockedId, context.clock.now());
+    if (!isBlocked) throw new ApiError(404, 'not_found', "We couldn't find that member.");
+    await endSharedActivity(context, db, { userId: blockerId, partnerId: blockedId }, { keepsMatches: false });
+  });
+}
+
+export async function unblockUser(context: ServiceContext, blockerId: string, blockedId: string): Promise<void> {
+  await deleteBlock(context.pool, blockerId, blockedId);
+}
+
+export async function listBlocks(context: ServiceContext, blockerId: string, cursor?: string): Promise<Page<Block>> {
+  const rows = await listBlockRows(context.pool, blockerId, decodeCursor(sortKeySchema, cursor), PAGE_SIZE + 1);
+  const blocks = rows.map((row) => ({
+    userId: row.id,
+    displayName: toUserSummary(context, blockerId, row).displayName,
+    blockedAt: row.blockedAt.toISOString(),
+  }));
+  return createPage(blocks, PAGE_SIZE, (block) => [block.blockedAt, block.userId]);
+}
+
+export async function unmatchPartner(context: ServiceContext, userId: string, conversationId: string): Promise<void> {
+  const partnerId = await findConversationPartnerId(context.pool, conversationId, userId);
+  if (!partnerId) throw new ApiError(404, 'not_found', "We couldn't find that chat.");
+  await runInTransaction(context.pool, async (db) => {
+    await lockUsers(db, [userId, partnerId]);
+    const isUnmatched = await insertUnmatch(db, conversationId, context.clock.now());
+    if (isUnmatched) await endSharedActivity(context, db, { userId, partnerId }, { keepsMatches: false });
+  });
+}
