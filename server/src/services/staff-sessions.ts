@@ -1,0 +1,42 @@
+import { randomBytes } from 'node:crypto';
+
+import { addHours } from 'date-fns';
+
+import type { ServiceContext } from './context';
+import { logStaffAction } from './staff-actions';
+import { createKeyedHash } from '../lib/keyed-hash';
+import type { Staff } from '../lib/staff';
+import { runInTransaction } from '../repositories/database';
+import {
+  deleteExpiredStaffSessions,
+  deleteStaffSession,
+  findStaffBySession,
+  insertStaffSession,
+} from '../repositories/staff';
+
+const SESSION_HOURS = 12;
+const TOKEN_BYTES = 32;
+
+function hashSessionToken(context: ServiceContext, token: string): Buffer {
+  return createKeyedHash(context.config.tokenSecret, 'staff-session', token);
+}
+
+/** Returns the new session's token. */
+export async function createStaffSession(context: ServiceContext, staff: Staff): Promise<string> {
+  const now = context.clock.now();
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await runInTransaction(context.pool, async (db) => {
+    await deleteExpiredStaffSessions(db, now);
+    await insertStaffSession(db, hashSessionToken(context, token), staff.id, addHours(now, SESSION_HOURS));
+    await logStaffAction(context, db, staff, { action: 'sign_in' });
+  });
+  return token;
+}
+
+export function findSignedInStaff(context: ServiceContext, token: string): Promise<Staff | null> {
+  return findStaffBySession(context.pool, hashSessionToken(context, token), context.clock.now());
+}
+
+export function signOutStaff(context: ServiceContext, token: string): Promise<void> {
+  return deleteStaffSession(context.pool, hashSessionToken(context, token));
+}

@@ -1,0 +1,53 @@
+import type { TestServer } from './server';
+import { SESSION_COOKIE } from '../server/src/admin/guard';
+import type { StaffRole } from '../server/src/lib/staff';
+import { upsertStaff } from '../server/src/repositories/staff';
+import { createStaffSession } from '../server/src/services/staff-sessions';
+
+const CSRF_FIELD = /name="_csrf" value="([^"]+)"/;
+
+interface AdminReply {
+  status: number;
+  headers: Headers;
+  html: string;
+}
+
+/** An HTTP client of the admin console. It keeps cookies and follows no redirect. Paths are relative to `/admin`. */
+export interface AdminClient {
+  cookies: Map<string, string>;
+  getPage(path: string): Promise<AdminReply>;
+  /** Adds a valid CSRF token, unless `fields` sets `_csrf`. */
+  submitForm(path: string, fields?: Record<string, string>): Promise<AdminReply>;
+}
+
+export function createAdminClient(server: { url: string }): AdminClient {
+  const cookies = new Map<string, string>();
+
+  async function sendAdminRequest(path: string, init?: RequestInit): Promise<AdminReply> {
+    const cookie = [...cookies].map((entry) => entry.join('=')).join('; ');
+    const response = await fetch(`${server.url}/admin${path}`, { ...init, headers: { cookie }, redirect: 'manual' });
+    for (const header of response.headers.getSetCookie()) {
+      const [name = '', value = ''] = header.split(/[=;]/);
+      cookies.set(name, value);
+    }
+    return { status: response.status, headers: response.headers, html: await response.text() };
+  }
+
+  return {
+    cookies,
+    getPage: (path) => sendAdminRequest(path),
+    async submitForm(path, fields) {
+      const { html } = await sendAdminRequest('/not-found');
+      const body = new URLSearchParams({ _csrf: html.match(CSRF_FIELD)?.[1] ?? '', ...fields });
+      return sendAdminRequest(path, { method: 'POST', body });
+    },
+  };
+}
+
+/** Creates the staff account `<role>@charmade.test`, and returns a client that is signed in to it. */
+export async function signInTestStaff(server: TestServer, role: StaffRole): Promise<AdminClient> {
+  const staff = await upsertStaff(server.context.pool, `${role}@charmade.test`, role);
+  const client = createAdminClient(server);
+  client.cookies.set(SESSION_COOKIE, await createStaffSession(server.context, staff));
+  return client;
+}
