@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import AppText from '@/components/ui/app-text';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import type { ColorRole } from '@/theme/colors';
+
+const SIZE = 52;
+const STROKE_WIDTH = 4;
+const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const CIRCLE_PROPS = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH };
+
+export default function CountdownRing({
+  remainingSeconds,
+  totalSeconds,
+  color = 'primary',
+}: {
+  remainingSeconds: number;
+  totalSeconds: number;
+  color?: ColorRole;
+}): ReactNode {
+  const { colors } = useAppTheme();
+  const arcLength = (CIRCUMFERENCE * remainingSeconds) / totalSeconds;
+  return (
+    <View accessible role="timer" aria-label={`Seconds left: ${remainingSeconds}`} style={styles.ring}>
+      <View style={styles.circles}>
+        <Svg width={SIZE} height={SIZE}>
+          <Circle {...CIRCLE_PROPS} fill={colors.background} stroke={colors.outlineVariant} />
+          <Circle {...CIRCLE_PROPS} fill="none" stroke={colors[color]} strokeDasharray={[arcLength, CIRCUMFERENCE]} />
+        </Svg>
+      </View>
+      <AppText variant="titleLarge" maxFontSizeMultiplier={1.2}>
+        {remainingSeconds}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  // An SVG circle starts at its right; the rotation starts the arc at the top.
+  circles: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});
