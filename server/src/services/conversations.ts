@@ -1,6 +1,27 @@
 import type { ServiceContext } from './context';
+import { assertConversationOpen, assertConversationReadable } from '../lib/conversation-access';
 import type { PairScope } from '../lib/pair-scope';
-import { queryOneRow, type Transaction } from '../repositories/database';
+import {
+  type ConversationMember,
+  findConversationAccess,
+  insertConversation,
+  listMembers,
+  listMembersInScope,
+  listMembersOfMatches,
+  lockConversationAccess,
+  replaceConsents,
+  saveConsent,
+} from '../repositories/conversations';
+import { runInTransaction, type Transaction } from '../repositories/database';
+import { attachHelloMessages } from '../repositories/messages';
+
+function announceToMembers(context: ServiceContext, db: Transaction, members: ConversationMember[]): void {
+  db.afterCommit(() => {
+    for (const { userId, conversationId } of members) {
+      context.emitter.emitToUser(userId, 'conversation:changed', { conversationId });
+    }
+  });
+}
 
 /** Returns the id of the new conversation. */
 export async function createConversation(
@@ -9,37 +30,68 @@ export async function createConversation(
   matchId: string,
   userIds: [string, string],
 ): Promise<string> {
-  const { id } = await queryOneRow<{ id: string }>(
-    db,
-    'INSERT INTO conversations (match_id) VALUES ($1) RETURNING id',
-    [matchId],
-  );
-  await queryOneRow(
-    db,
-    'INSERT INTO conversation_members (conversation_id, user_id, partner_id, last_message_at) VALUES ($1, $2, $3, $4), ($1, $3, $2, $4) RETURNING 1',
-    [id, ...userIds, context.clock.now()],
-  );
-  return id;
+  const conversationId = await insertConversation(db, matchId, userIds, context.clock.now());
+  const members = userIds.map((userId) => ({ userId, conversationId }));
+  announceToMembers(context, db, members);
+  return conversationId;
 }
 
-/** Ends the conversations of Matches that have just ended, and tells both members. */
-export async function endConversations(
-  _context: ServiceContext,
-  _db: Transaction,
-  _matchIds: string[],
-): Promise<void> {}
+/** Locks both members as `lockUsers` does, and returns the partner's id. Throws unless the conversation is open. */
+export async function lockOpenConversation(db: Transaction, userId: string, conversationId: string): Promise<string> {
+  const access = await lockConversationAccess(db, userId, conversationId);
+  assertConversationOpen(access);
+  return access.partnerId;
+}
+
+/** Tells both members that their conversation is over, for each Match that has just ended. */
+export async function endConversations(context: ServiceContext, db: Transaction, matchIds: string[]): Promise<void> {
+  announceToMembers(context, db, await listMembersOfMatches(db, matchIds));
+}
 
 /** Tells the members of the conversations in `scope` to read them again, after an account's status has changed. */
 export async function announceConversationChanges(
-  _context: ServiceContext,
-  _db: Transaction,
-  _scope: PairScope,
-): Promise<void> {}
+  context: ServiceContext,
+  db: Transaction,
+  scope: PairScope,
+): Promise<void> {
+  announceToMembers(context, db, await listMembersInScope(db, scope));
+}
 
-/** Opens the conversation when `consentingUserIds` holds both members, and pauses it otherwise. */
+/** Opens the conversation when `consentingUserIds` holds both members, and pauses it otherwise. Lock both first. */
 export async function setConversationConsent(
-  _context: ServiceContext,
-  _db: Transaction,
-  _conversationId: string,
-  _consentingUserIds: string[],
-): Promise<void> {}
+  context: ServiceContext,
+  db: Transaction,
+  conversationId: string,
+  consentingUserIds: string[],
+): Promise<void> {
+  announceToMembers(context, db, await replaceConsents(db, conversationId, consentingUserIds));
+}
+
+/** Records a yes to Keep talking. The partner hears of it only when it reopens the conversation. */
+export async function consentToConversation(
+  context: ServiceContext,
+  userId: string,
+  conversationId: string,
+): Promise<void> {
+  await runInTransaction(context.pool, async (db) => {
+    const access = await lockConversationAccess(db, userId, conversationId);
+    assertConversationReadable(access);
+    if (access.state !== 'paused') return;
+
+    await saveConsent(db, userId, conversationId);
+    announceToMembers(context, db, [{ userId, conversationId }]);
+    const updatedAccess = await findConversationAccess(db, userId, conversationId);
+    if (updatedAccess?.state === 'open') announceToMembers(context, db, [{ userId: access.partnerId, conversationId }]);
+  });
+}
+
+/** Carries a Hello's messages on in the pair's conversation. Lock both users first. */
+export async function moveHelloMessages(
+  context: ServiceContext,
+  db: Transaction,
+  helloId: string,
+  conversationId: string,
+): Promise<void> {
+  await attachHelloMessages(db, helloId, conversationId, context.clock.now());
+  announceToMembers(context, db, await listMembers(db, conversationId));
+}

@@ -1,0 +1,74 @@
+import type { Message, NewMessage } from '@charmade/contract/messages';
+import type { Page } from '@charmade/contract/pages';
+import { z } from 'zod';
+
+import type { ServiceContext } from './context';
+import { sendNotification } from './notifications';
+import { ApiError } from '../lib/api-error';
+import { assertConversationOpen, assertConversationReadable } from '../lib/conversation-access';
+import { createPage, decodeCursor } from '../lib/cursors';
+import { toPhoto } from '../lib/photo-urls';
+import { findConversationAccess } from '../repositories/conversations';
+import { findMessageRow, insertMessage, listMessageRows, type MessageRow } from '../repositories/messages';
+
+const PAGE_SIZE = 30;
+
+const sortKeySchema = z.int32().min(1);
+
+export function toMessage(context: ServiceContext, viewerId: string, row: MessageRow): Message {
+  const { id, sequence, senderId, kind, body, photoId, systemEvent, sentAt } = row;
+  const photo = photoId ? toPhoto(context.config, viewerId, photoId, context.clock.now()) : null;
+  return { id, sequence, senderId, kind, body, photo, systemEvent, sentAt: new Date(sentAt).toISOString() };
+}
+
+export async function listMessages(
+  context: ServiceContext,
+  userId: string,
+  conversationId: string,
+  cursor: string | undefined,
+): Promise<Page<Message>> {
+  assertConversationReadable(await findConversationAccess(context.pool, userId, conversationId));
+  const rows = await listMessageRows(context.pool, conversationId, decodeCursor(sortKeySchema, cursor), PAGE_SIZE + 1);
+  const messages = rows.map((row) => toMessage(context, userId, row));
+  return createPage(messages, PAGE_SIZE, ({ sequence }) => sequence);
+}
+
+/** For a message that was not inserted: returns its first copy when it is a retry, and throws the refusal otherwise. */
+async function getStoredCopy(context: ServiceContext, senderId: string, message: NewMessage): Promise<MessageRow> {
+  const access = await findConversationAccess(context.pool, senderId, message.conversationId);
+  assertConversationReadable(access);
+  const storedCopy = await findMessageRow(context.pool, message.conversationId, message.id);
+  if (storedCopy?.senderId === senderId) return storedCopy;
+
+  assertConversationOpen(access);
+  if (message.kind === 'photo')
+    throw new ApiError(404, 'photo_not_found', "We couldn't find that photo. Choose it again.");
+  throw new ApiError(409, 'message_id_in_use', "That message couldn't be sent. Please write it again.");
+}
+
+/** Stores and delivers a message. Sending the same id again succeeds, and delivers nothing new. */
+export async function sendMessage(context: ServiceContext, senderId: string, message: NewMessage): Promise<void> {
+  const { conversationId } = message;
+  const insertedRow = await insertMessage(context.pool, senderId, message, context.clock.now());
+  if (insertedRow) {
+    const { recipientId, senderName, body } = insertedRow;
+    context.emitter.emitToUser(recipientId, 'message:created', {
+      ...toMessage(context, recipientId, insertedRow),
+      conversationId,
+    });
+    sendNotification(context, recipientId, {
+      category: 'messages',
+      title: senderName,
+      body: body ?? 'Sent you a photo',
+      conversationId,
+    });
+  }
+  const row = insertedRow ?? (await getStoredCopy(context, senderId, message));
+  context.emitter.emitToPlayer(senderId, 'message:created', { ...toMessage(context, senderId, row), conversationId });
+}
+
+export async function announceTyping(context: ServiceContext, userId: string, conversationId: string): Promise<void> {
+  const access = await findConversationAccess(context.pool, userId, conversationId);
+  assertConversationOpen(access);
+  context.emitter.emitToPlayer(access.partnerId, 'message:typing', { conversationId });
+}
