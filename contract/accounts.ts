@@ -21,3 +21,5 @@ export const accountSchema = z.object({
   activeHelloId: idSchema.nullable(),
 });
 export type Account = z.infer<typeof accountSchema>;
+
+export const supportContactSchema = z.object({ email: z.string() });

@@ -1,9 +1,35 @@
 import type { SessionTokens } from '@charmade/contract/sessions';
 
+import { type HttpMethod, type HttpReply, sendRequest } from './http';
 import type { TestServer } from './server';
-import { signAccessToken } from '../server/src/lib/access-tokens';
+import { createSession } from '../server/src/services/sessions';
 
-export async function createTestSession(server: TestServer, userId: string): Promise<SessionTokens> {
-  const accessToken = await signAccessToken(server.context.config.tokenSecret, userId, server.clock.now());
-  return { accessToken, refreshToken: '' };
+type ServerWithInbox = Pick<TestServer, 'url' | 'inbox'>;
+
+export interface TestSession extends SessionTokens {
+  sendRequest(method: HttpMethod, path: string, body?: unknown): Promise<HttpReply>;
+}
+
+/** Starts a session for an existing user, without a sign-in code. */
+export function createTestSession({ context }: TestServer, userId: string): Promise<SessionTokens> {
+  return createSession(context, context.pool, userId);
+}
+
+/** Asks for a sign-in code, and returns the one that the mail holds. */
+export async function requestSignInCode(server: ServerWithInbox, email: string): Promise<string> {
+  const reply = await sendRequest(server, 'POST', '/auth/codes', { body: { email } });
+  if (reply.status !== 200) throw new Error(`POST /auth/codes answered ${reply.status} ${reply.body.code}`);
+  return server.inbox.getLatestCode(email);
+}
+
+/** Signs in, or signs up, through the same routes as the app. */
+export async function signInByEmail(server: ServerWithInbox, email: string): Promise<TestSession> {
+  const code = await requestSignInCode(server, email);
+  const reply = await sendRequest(server, 'POST', '/auth/sessions', { body: { email, code } });
+  if (reply.status !== 200) throw new Error(`POST /auth/sessions answered ${reply.status} ${reply.body.code}`);
+  const tokens: SessionTokens = reply.body;
+  return {
+    ...tokens,
+    sendRequest: (method, path, body) => sendRequest(server, method, path, { body, accessToken: tokens.accessToken }),
+  };
 }

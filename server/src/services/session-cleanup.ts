@@ -1,3 +1,13 @@
-import type { ServiceContext } from './context';
+import { subHours } from 'date-fns';
 
-export async function deleteExpiredCredentials(_context: ServiceContext): Promise<void> {}
+import type { ServiceContext } from './context';
+import { CODE_LIMIT_WINDOW_HOURS } from './sign-in-codes';
+import { deleteExpiredSessions } from '../repositories/sessions';
+import { deleteCodesUntil } from '../repositories/sign-in-codes';
+
+/** Deletes expired sessions, and the sign-in codes that no limit counts any more. */
+export async function deleteExpiredCredentials({ pool, clock }: ServiceContext): Promise<void> {
+  const now = clock.now();
+  await deleteCodesUntil(pool, subHours(now, CODE_LIMIT_WINDOW_HOURS));
+  await deleteExpiredSessions(pool, now);
+}

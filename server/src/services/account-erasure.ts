@@ -1,0 +1,60 @@
+import type { ServiceContext } from './context';
+import { hashEmail } from './denylist';
+import { endSharedActivity } from './shared-activity';
+import { ApiError } from '../lib/api-error';
+import { anonymizeUser, deleteOwnedPhotos, deletePersonalRows } from '../repositories/account-erasure';
+import { runInTransaction, type Transaction } from '../repositories/database';
+import {
+  deleteDenylistEntries,
+  findPredecessorId,
+  insertDenylistEntry,
+  listDenylistReasons,
+} from '../repositories/denylist';
+import { hasOpenReport } from '../repositories/reports';
+import { lockUser, lockUsers, type UserRow } from '../repositories/users';
+
+/** Erases all personal data and ends all live activity. Denylist entries and report evidence stay. */
+export async function eraseAccount(context: ServiceContext, db: Transaction, userId: string): Promise<void> {
+  await lockUsers(db, [userId]);
+  await anonymizeUser(db, userId);
+  await deletePersonalRows(db, userId);
+  const photoIds = await deleteOwnedPhotos(db, userId);
+  db.afterCommit(() => context.emitter.disconnectUser(userId));
+  await endSharedActivity(context, db, { userId, partnerId: null }, { keepsMatches: true });
+  for (const photoId of photoIds) db.afterCommit(() => context.photoStore.deletePhoto(photoId));
+}
+
+/** Denylists the address of a blocked or reported account, so deleting it escapes no moderator's decision. */
+async function holdAddress(context: ServiceContext, db: Transaction, user: UserRow): Promise<void> {
+  const { id: userId, email, status } = user;
+  if (!email || status === 'deleted') return;
+  const reasons = await listDenylistReasons(db, userId);
+  if (reasons.length > 0) return;
+
+  const emailHash = hashEmail(context, email);
+  if (status !== 'active') {
+    await insertDenylistEntry(db, emailHash, { userId, reason: 'moderation', status, expiresAt: null });
+  } else if (await hasOpenReport(db, userId)) {
+    await insertDenylistEntry(db, emailHash, { userId, reason: 'open_report', status: 'suspended', expiresAt: null });
+  }
+}
+
+export async function deleteOwnAccount(context: ServiceContext, userId: string): Promise<void> {
+  await runInTransaction(context.pool, async (db) => {
+    const user = await lockUser(db, userId);
+    if (user && !user.ageLockExpiresAt) await holdAddress(context, db, user);
+    await eraseAccount(context, db, userId);
+  });
+}
+
+/** Erases an account that the age gate locked, with its denylist entries, so an adult who mistyped can sign up again. */
+export async function eraseMistakenLock(context: ServiceContext, db: Transaction, userId: string): Promise<void> {
+  await lockUsers(db, [userId]);
+  const reasons = await listDenylistReasons(db, userId);
+  if (!reasons.includes('age_gate'))
+    throw new ApiError(409, 'not_age_locked', "The age gate didn't lock this account.");
+
+  const originalUserId = (await findPredecessorId(db, userId)) ?? userId;
+  const successorIds = await deleteDenylistEntries(db, originalUserId, ['age_gate']);
+  for (const lockedUserId of [originalUserId, ...successorIds]) await eraseAccount(context, db, lockedUserId);
+}
