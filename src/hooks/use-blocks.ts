@@ -1,0 +1,51 @@
+import type { Block } from '@charmade/contract/blocks';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import { useAppServices } from '@/hooks/use-app-services';
+import type { ApiClient } from '@/repositories/api-client';
+import { blockUser, listBlocks, unblockUser, unmatchPartner } from '@/repositories/blocks';
+
+const VISIBILITY_QUERY_NAMES = ['blocks', 'candidates', 'conversations', 'profiles', 'sparks'];
+
+/** Its variable is a user id, or the conversation id of an unmatch. */
+type VisibilityMutation = UseMutationResult<void, Error, string>;
+
+function useVisibilityMutation(sendChange: (api: ApiClient, id: string) => Promise<void>): VisibilityMutation {
+  const { api } = useAppServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id: string) => sendChange(api, id),
+    onSuccess() {
+      for (const name of VISIBILITY_QUERY_NAMES) void queryClient.invalidateQueries({ queryKey: [name] });
+    },
+  });
+}
+
+export function useBlockUser(): VisibilityMutation {
+  return useVisibilityMutation(blockUser);
+}
+
+export function useUnblockUser(): VisibilityMutation {
+  return useVisibilityMutation(unblockUser);
+}
+
+export function useUnmatchPartner(): VisibilityMutation {
+  return useVisibilityMutation(unmatchPartner);
+}
+
+export function useBlocks(): UseInfiniteQueryResult<Block[]> {
+  const { api } = useAppServices();
+  return useInfiniteQuery({
+    queryKey: ['blocks'],
+    queryFn: ({ pageParam }) => listBlocks(api, pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
