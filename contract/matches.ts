@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createPageSchema } from './pages';
 import { idSchema } from './primitives';
 import { userSummarySchema } from './user-summaries';
 
@@ -14,4 +15,6 @@ export const matchSchema = z.object({
 });
 export type Match = z.infer<typeof matchSchema>;
 
-export const matchServerEvents = { 'match:created': matchSchema };
+export const matchPageSchema = createPageSchema(matchSchema);
+
+export const matchServerEvents = { 'match:created': matchSchema, 'sparks:changed': z.object({}) };
