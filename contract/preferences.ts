@@ -24,3 +24,10 @@ export const preferencesSchema = z
     message: "The oldest age can't be below the youngest.",
   });
 export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  genders: genderSchema.options,
+  ageMin: MIN_PREFERRED_AGE,
+  ageMax: MAX_PREFERRED_AGE,
+  maxKm: 100,
+};

@@ -9,6 +9,9 @@ CREATE TABLE cities (
   population integer NOT NULL,
   latitude double precision NOT NULL,
   longitude double precision NOT NULL,
+  -- The name, and the region with the country, in the normalized forms that a search compares.
+  search_name text COLLATE "C" NOT NULL,
+  search_area text COLLATE "C" NOT NULL,
   -- The city centre as a point in space, in km from the centre of the Earth.
   earth cube NOT NULL GENERATED ALWAYS AS (cube(ARRAY[
     6371 * cosd(latitude) * cosd(longitude),
@@ -16,6 +19,9 @@ CREATE TABLE cities (
     6371 * sind(latitude)
   ])) STORED
 );
+CREATE INDEX cities_search_name ON cities (search_name);
+
+CREATE TABLE city_imports (gazetteer_version integer PRIMARY KEY);
 
 -- The great-circle distance between two values of cities.earth.
 CREATE FUNCTION calculate_distance_km(origin cube, destination cube) RETURNS double precision
@@ -25,9 +31,12 @@ RETURN 2 * 6371 * asin(least(cube_distance(origin, destination) / (2 * 6371), 1)
 CREATE TABLE photos (
   id uuid PRIMARY KEY,
   owner_id uuid NOT NULL REFERENCES users,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  -- Null while a profile or a message shows the photo.
+  unused_since timestamptz
 );
-CREATE INDEX photos_owner_id ON photos (owner_id);
+CREATE INDEX photos_owner_id ON photos (owner_id, unused_since);
+CREATE INDEX photos_unused_since ON photos (unused_since) WHERE unused_since IS NOT NULL;
 
 CREATE TABLE profiles (
   user_id uuid PRIMARY KEY REFERENCES users,

@@ -5,7 +5,8 @@ import { type PhotoSize, photoSizeSchema } from '@charmade/contract/photos';
 
 export interface PhotoStore {
   writePhoto(photoId: string, jpegs: Record<PhotoSize, Buffer>): Promise<void>;
-  readPhoto(photoId: string, size: PhotoSize): Promise<Buffer>;
+  /** Resolves with null when the file does not exist. */
+  readPhoto(photoId: string, size: PhotoSize): Promise<Buffer | null>;
   deletePhoto(photoId: string): Promise<void>;
 }
 
@@ -18,9 +19,13 @@ export function createDirectoryPhotoStore(rootDirectory: string): PhotoStore {
   return {
     async writePhoto(photoId, jpegs) {
       await mkdir(getDirectory(photoId), { recursive: true });
-      await Promise.all(photoSizeSchema.options.map((size) => writeFile(getPath(photoId, size), jpegs[size])));
+      for (const size of photoSizeSchema.options) await writeFile(getPath(photoId, size), jpegs[size]);
     },
-    readPhoto: (photoId, size) => readFile(getPath(photoId, size)),
+    readPhoto: (photoId, size) =>
+      readFile(getPath(photoId, size)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') return null;
+        throw error;
+      }),
     async deletePhoto(photoId) {
       await Promise.all(photoSizeSchema.options.map((size) => rm(getPath(photoId, size), { force: true })));
     },

@@ -1,3 +1,26 @@
-import type { ServiceContext } from './context';
+import type { City } from '@charmade/contract/cities';
+import type { Page } from '@charmade/contract/pages';
 
-export async function importCities(_context: ServiceContext): Promise<void> {}
+import type { ServiceContext } from './context';
+import { GAZETTEER_VERSION, readGazetteer } from '../adapters/gazetteer';
+import { parseCityQuery } from '../lib/city-search';
+import { analyzeCities, insertCities, insertCityImport, listMatchingCities } from '../repositories/cities';
+import { runInTransaction } from '../repositories/database';
+
+const MAX_RESULT_COUNT = 25;
+
+/** Imports the gazetteer once. A process that starts during the import waits for it. */
+export function importCities(context: ServiceContext): Promise<void> {
+  return runInTransaction(context.pool, async (db) => {
+    const isFirstImport = await insertCityImport(db, GAZETTEER_VERSION);
+    if (!isFirstImport) return;
+    const cities = readGazetteer();
+    await insertCities(db, cities);
+    await analyzeCities(db);
+    db.afterCommit(() => context.logger.info({ cityCount: cities.length }, 'gazetteer imported'));
+  });
+}
+
+export async function searchCities(context: ServiceContext, query: string): Promise<Page<City>> {
+  return { items: await listMatchingCities(context.pool, parseCityQuery(query), MAX_RESULT_COUNT), nextCursor: null };
+}
