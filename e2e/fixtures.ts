@@ -7,6 +7,7 @@ import {
   test as base,
 } from '@playwright/test';
 
+import { createTestStore, registerTestStoreRoute } from '../dev/test-store';
 import { deadlineJobs } from '../server/src/jobs/deadlines';
 import { serveBrowserExport, storeSessionTokens } from '../test/browser-export';
 import { FakeClock } from '../test/fakes/fake-clock';
@@ -31,11 +32,15 @@ export const test = base.extend<{ server: TestServer; openApp: OpenApp }, { work
   workerServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
+      const store = await createTestStore();
       const server = await startTestServer({
-        config: { turn: null },
+        config: { turn: null, stores: store.config },
         clock: new FakeClock(new Date()),
         jobs: deadlineJobs,
-        configure: ({ app }) => serveBrowserExport(app),
+        configure({ app }) {
+          serveBrowserExport(app);
+          registerTestStoreRoute(app, store);
+        },
       });
       await provide(server);
       await server.stop();

@@ -6,6 +6,7 @@ import InviteHost from '@/components/invites/invite-host';
 import MatchHost from '@/components/matches/match-host';
 import BannerHost from '@/components/notifications/banner-host';
 import RushHost from '@/components/rush/rush-host';
+import { useGoldSync } from '@/hooks/use-gold-sync';
 import { useSocketConnection } from '@/hooks/use-socket';
 
 // A link to any member screen has the tabs underneath it.
@@ -16,6 +17,7 @@ const LIVE_SCREEN_OPTIONS = { gestureEnabled: false, animation: 'fade' } as cons
 
 export default function MemberLayout(): ReactNode {
   useSocketConnection();
+  useGoldSync();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }}>
