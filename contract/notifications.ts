@@ -2,8 +2,17 @@ import { z } from 'zod';
 
 import { idSchema } from './primitives';
 
-export const notificationSchema = z.object({
-  category: z.enum(['matches', 'messages', 'invites', 'rush']),
+/** Whether the user wants notifications of each category. */
+export const notificationSettingsSchema = z.object({
+  matches: z.boolean(),
+  messages: z.boolean(),
+  invites: z.boolean(),
+  rush: z.boolean(),
+});
+export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+
+const notificationSchema = z.object({
+  category: notificationSettingsSchema.keyof(),
   title: z.string(),
   body: z.string(),
   /** The conversation that a tap opens, when the notification is about one. */

@@ -1,0 +1,10 @@
+import type { AppNotification } from '@charmade/contract/notifications';
+
+import type { IconName } from '@/components/ui/app-icon';
+
+export const NOTIFICATION_ICONS: Record<AppNotification['category'], IconName> = {
+  matches: 'heart-outline',
+  messages: 'chat-outline',
+  invites: 'drama-masks',
+  rush: 'lightning-bolt-outline',
+};
