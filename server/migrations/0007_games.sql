@@ -29,6 +29,7 @@ CREATE TABLE game_guesses (
   received_at timestamptz NOT NULL,
   PRIMARY KEY (game_id, round_number, guess_number)
 );
+CREATE INDEX game_guesses_received_at ON game_guesses (received_at);
 
 CREATE TABLE seen_clues (
   user_id uuid NOT NULL REFERENCES users,

@@ -27,6 +27,14 @@ export async function listBusyUserIds(db: Queryable, userIds: string[]): Promise
   return rows.map(({ userId }) => userId);
 }
 
+/** The start of a game counts as each player's first heartbeat. */
+export async function markParticipantsPlaying(db: Queryable, userIds: string[], startedAt: Date): Promise<void> {
+  await executeStatement(db, 'UPDATE active_participants SET last_heartbeat_at = $2 WHERE user_id = ANY($1)', [
+    userIds,
+    startedAt,
+  ]);
+}
+
 /** `activityId` is the id of a game or of a Hello. */
 export async function markParticipantsDeciding(db: Queryable, userIds: string[], activityId: string): Promise<void> {
   await executeStatement(

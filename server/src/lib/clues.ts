@@ -1,0 +1,59 @@
+import { normalizeGuess } from './guesses';
+
+export interface Clue {
+  text: string;
+  category: string;
+}
+
+export interface RatedClue extends Clue {
+  difficulty: 1 | 2 | 3;
+}
+
+export interface RoundClues {
+  clue: Clue;
+  /** Changes places with `clue` when the actor swaps. */
+  spareClue: Clue;
+}
+
+const ROUNDS_PER_DIFFICULTY = 2;
+
+/** The id comes from the text, so reordering the catalog leaves each player's history valid. */
+export function getClueId(clue: Clue): string {
+  return normalizeGuess(clue.text);
+}
+
+function shuffleClues(clues: RatedClue[], getRandom: () => number): RatedClue[] {
+  const entries = clues.map((clue) => ({ clue, sortKey: getRandom() }));
+  return entries.sort((a, b) => a.sortKey - b.sortKey).map(({ clue }) => clue);
+}
+
+function getClueAt(clues: RatedClue[], index: number): Clue {
+  const clue = clues[index];
+  if (!clue) throw new Error(`A difficulty level needs more than ${index} clues, received ${clues.length}`);
+  return { text: clue.text, category: clue.category };
+}
+
+/**
+ * Picks difficulty 1 for rounds 1 and 2, and one harder level for rounds 3 and 4. Clues that neither
+ * player has seen come first, at random. When those run out, `seenClueIds` are reused in their order.
+ */
+export function selectRoundClues(
+  catalog: ReadonlyMap<string, RatedClue>,
+  seenClueIds: string[],
+  roundCount: number,
+  getRandom: () => number,
+): RoundClues[] {
+  const seenIds = new Set(seenClueIds);
+  const unseenClues = [...catalog].flatMap(([id, clue]) => (seenIds.has(id) ? [] : clue));
+  const seenClues = seenClueIds.flatMap((id) => catalog.get(id) ?? []);
+  const rankedClues = [...shuffleClues(unseenClues, getRandom), ...seenClues];
+
+  const rounds = [1, getRandom() < 0.5 ? 2 : 3].flatMap((difficulty) => {
+    const clues = rankedClues.filter((clue) => clue.difficulty === difficulty);
+    return Array.from({ length: ROUNDS_PER_DIFFICULTY }, (_value, index) => ({
+      clue: getClueAt(clues, index),
+      spareClue: getClueAt(clues, ROUNDS_PER_DIFFICULTY + index),
+    }));
+  });
+  return rounds.slice(0, roundCount);
+}

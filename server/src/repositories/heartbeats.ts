@@ -1,0 +1,69 @@
+import type { GamePhase } from '@charmade/contract/games';
+
+import { executeStatement, type Queryable, queryRows } from './database';
+import type { AccountAccess } from '../lib/access';
+
+export interface Heartbeat {
+  userId: string;
+  gameId: string;
+  receivedAt: Date;
+}
+
+interface HeartbeatRow {
+  account: AccountAccess | null;
+  /** Null unless the sender plays in that game. */
+  game: { phase: GamePhase; version: number } | null;
+  partnerHeartbeatAt: Date | null;
+}
+
+/**
+ * Returns one row for each heartbeat, in order. A heartbeat over `timeoutMs` after the last one is not
+ * saved, so it cannot revive a dropped game. Locked rows are skipped, so a batch never waits or deadlocks.
+ */
+export function saveHeartbeats(db: Queryable, heartbeats: Heartbeat[], timeoutMs: number): Promise<HeartbeatRow[]> {
+  return queryRows<HeartbeatRow>(
+    db,
+    `WITH heartbeats AS (
+       SELECT * FROM unnest($1::uuid[], $2::uuid[], $3::timestamptz[])
+         WITH ORDINALITY AS heartbeats (user_id, game_id, received_at, batch_index)
+     ), timely AS (
+       SELECT user_id, received_at FROM active_participants JOIN heartbeats USING (user_id, game_id)
+       WHERE received_at > last_heartbeat_at AND received_at <= last_heartbeat_at + $4 * interval '1 millisecond'
+       FOR NO KEY UPDATE OF active_participants SKIP LOCKED
+     ), saved AS (
+       UPDATE active_participants SET last_heartbeat_at = received_at
+       FROM timely WHERE active_participants.user_id = timely.user_id
+     )
+     SELECT (SELECT json_build_object(
+                      'status', status,
+                      'hasDateOfBirth', date_of_birth IS NOT NULL,
+                      'hasProfile', (SELECT count(*) = 1 FROM profiles WHERE profiles.user_id = users.id))
+             FROM users WHERE id = heartbeats.user_id) AS account,
+            (SELECT json_build_object(
+                      'phase', phase,
+                      'version', state -> 'versions' -> (CASE heartbeats.user_id WHEN player_a THEN 0 ELSE 1 END))
+             FROM games WHERE id = heartbeats.game_id AND heartbeats.user_id IN (player_a, player_b)) AS game,
+            (SELECT partner.last_heartbeat_at
+             FROM active_participants AS sender
+             JOIN active_participants AS partner ON partner.user_id = sender.partner_id
+             WHERE sender.user_id = heartbeats.user_id) AS "partnerHeartbeatAt"
+     FROM heartbeats
+     ORDER BY batch_index`,
+    [
+      heartbeats.map(({ userId }) => userId),
+      heartbeats.map(({ gameId }) => gameId),
+      heartbeats.map(({ receivedAt }) => receivedAt),
+      timeoutMs,
+    ],
+  );
+}
+
+/** Moves each last heartbeat that precedes `earliestTime` forward to that time. */
+export async function clampHeartbeats(db: Queryable, earliestTime: Date): Promise<void> {
+  await executeStatement(
+    db,
+    `UPDATE active_participants SET last_heartbeat_at = $1
+     WHERE user_id IN (SELECT user_id FROM active_participants WHERE last_heartbeat_at < $1 FOR NO KEY UPDATE SKIP LOCKED)`,
+    [earliestTime],
+  );
+}
