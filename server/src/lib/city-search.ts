@@ -26,13 +26,15 @@ function splitWords(text: string): string[] {
     .toLowerCase()
     .replace(/[\p{M}'‘’`ʻʼ]/gu, '')
     .replace(/\P{ASCII}/gu, (letter) => LETTER_REPLACEMENTS.get(letter) ?? letter);
-  const words = plainText.match(/[\p{L}\p{N}]+/gu) ?? [];
-  // The last word may be incomplete: "st" also starts "Stockholm".
-  return words.map((word, index) => (index < words.length - 1 && WORD_REPLACEMENTS.get(word)) || word);
+  return plainText.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+function joinNameWords(words: string[]): string {
+  return words.map((word) => WORD_REPLACEMENTS.get(word) ?? word).join('');
 }
 
 export function toSearchName(name: string): string {
-  return splitWords(name).join('');
+  return joinNameWords(splitWords(name));
 }
 
 /** Puts a space before every word, so that a pattern can match the start of one. */
@@ -43,10 +45,11 @@ export function toSearchArea(areaNames: string[]): string {
 /** Returns a term for each position at which the name could end, because a comma is optional. */
 export function parseCityQuery(query: string): CitySearchTerm[] {
   const words = splitWords(query).slice(0, MAX_QUERY_WORD_COUNT);
-  return words.flatMap((_word, index) => {
-    const name = words.slice(0, index + 1).join('');
+  return words.flatMap((lastNameWord, index) => {
+    // The last word may be incomplete, so it counts as typed too: "st" also starts "Stockholm".
+    const typedName = joinNameWords(words.slice(0, index)) + lastNameWord;
+    const expandedName = CITY_ALIASES.get(typedName) ?? joinNameWords(words.slice(0, index + 1));
     const areaPattern = ['%', ...words.slice(index + 1).map((word) => ` ${word}%`)].join('');
-    const alias = CITY_ALIASES.get(name);
-    return (alias ? [name, alias] : [name]).map((namePrefix) => ({ namePrefix, areaPattern }));
+    return [...new Set([typedName, expandedName])].map((namePrefix) => ({ namePrefix, areaPattern }));
   });
 }
