@@ -1,0 +1,32 @@
+import type { RoomAccess, VideoSignal } from '@charmade/contract/video';
+
+import type { ServiceContext } from './context';
+import { ApiError } from '../lib/api-error';
+import { createIceConfiguration } from '../lib/ice-configuration';
+import { findVideoPartnerId } from '../repositories/video';
+
+/** A room's name is its game's id. Throws a 404 for anyone but the two players of a live game. */
+async function getRoomPartnerId(context: ServiceContext, userId: string, roomName: string): Promise<string> {
+  const partnerId = await findVideoPartnerId(context.pool, userId, roomName);
+  if (!partnerId) throw new ApiError(404, 'room_not_found', 'This call has ended.');
+  return partnerId;
+}
+
+export async function joinVideoRoom(context: ServiceContext, userId: string, roomName: string): Promise<RoomAccess> {
+  const partnerId = await getRoomPartnerId(context, userId, roomName);
+  return {
+    isOfferer: userId < partnerId,
+    iceConfiguration: createIceConfiguration(context.config.turn, userId, context.clock.now()),
+  };
+}
+
+export async function relayVideoSignal(
+  context: ServiceContext,
+  userId: string,
+  roomName: string,
+  signal: VideoSignal,
+): Promise<void> {
+  const partnerId = await getRoomPartnerId(context, userId, roomName);
+  // A sender that gets no reply repeats its signal, so a lost one heals itself.
+  context.emitter.emitToPlayer(partnerId, 'video:signal', { roomName, signal });
+}
