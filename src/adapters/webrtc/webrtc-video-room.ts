@@ -1,0 +1,166 @@
+import type { PeerState, RoomAccess } from '@charmade/contract/video';
+
+import { createVideoRoomStore, type VideoRoom, type VideoRoomOptions } from '@/adapters/video-room';
+import { DeviceCapture } from '@/adapters/webrtc/device-capture';
+import { PeerLink } from '@/adapters/webrtc/peer-link';
+import type { TrackKind, WebRtcPrimitives } from '@/adapters/webrtc/primitives';
+import { RemoteMedia } from '@/adapters/webrtc/remote-media';
+import { SignalingSession } from '@/adapters/webrtc/signaling-session';
+
+// With wrong TURN credentials a connection stays in state `new` and reports no failure.
+const CONNECT_TIMEOUT_MS = 15_000;
+const JOIN_RETRY_DELAY_MS = 1_000;
+
+export class WebRtcVideoRoom implements VideoRoom {
+  readonly store = createVideoRoomStore();
+  private readonly captures: Record<TrackKind, DeviceCapture>;
+  private readonly remoteMedia: RemoteMedia;
+  private roomName: string | null = null;
+  private sessionId: string | null = null;
+  private session: SignalingSession | null = null;
+  private link: PeerLink | null = null;
+  private sessionCleanups: (() => void)[] = [];
+  private connectTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly primitives: WebRtcPrimitives,
+    private readonly options: VideoRoomOptions,
+  ) {
+    this.remoteMedia = new RemoteMedia(primitives, this.store);
+    this.captures = {
+      audio: new DeviceCapture({
+        primitives,
+        kind: 'audio',
+        onStreamChange: () => this.handleTrackChange('audio'),
+        onLost: () => options.onDeviceLost('mic'),
+      }),
+      video: new DeviceCapture({
+        primitives,
+        kind: 'video',
+        onStreamChange: (localStream) => {
+          this.store.setState({ localStream });
+          return this.handleTrackChange('video');
+        },
+        onLost: () => options.onDeviceLost('camera'),
+      }),
+    };
+  }
+
+  join(roomName: string): void {
+    this.closeSession();
+    this.roomName = roomName;
+    this.sessionId = this.primitives.createSessionId();
+    this.startConnectTimer();
+    void this.requestAccess(roomName, this.sessionId);
+  }
+
+  setCamera(isEnabled: boolean): void {
+    this.captures.video.setEnabled(isEnabled);
+  }
+
+  setMic(isEnabled: boolean): void {
+    this.captures.audio.setEnabled(isEnabled);
+  }
+
+  setPartnerMuted(isMuted: boolean): void {
+    this.remoteMedia.setMuted(isMuted);
+  }
+
+  reconnect(): void {
+    if (this.roomName) this.join(this.roomName);
+  }
+
+  leave(): void {
+    this.roomName = null;
+    this.closeSession();
+    this.setCamera(false);
+    this.setMic(false);
+    this.remoteMedia.closeAudioOutput();
+  }
+
+  private async requestAccess(roomName: string, sessionId: string): Promise<void> {
+    const access = await this.options.channel.joinRoom(roomName).catch(() => null);
+    if (sessionId !== this.sessionId) return;
+    if (access) return this.openSession(roomName, sessionId, access);
+    const retryTimer = setTimeout(() => this.requestAccess(roomName, sessionId), JOIN_RETRY_DELAY_MS);
+    this.sessionCleanups.push(() => clearTimeout(retryTimer));
+  }
+
+  private openSession(roomName: string, sessionId: string, access: RoomAccess): void {
+    const { channel } = this.options;
+    const session = new SignalingSession({
+      sessionId,
+      sendSignal: (signal) => channel.sendSignal(roomName, signal),
+      onPartnerSession: () => this.openLink(session, access),
+      onPartnerState: (state) => this.applyPartnerState(state),
+    });
+    this.session = session;
+    this.sessionCleanups.push(
+      channel.subscribeToSignals(roomName, (signal) => session.receiveSignal(signal)),
+      // Candidates gathered while the phone was offline are useless, so gather again.
+      channel.subscribeToReconnect(() => this.link?.restartIce()),
+    );
+    this.publishDeviceState();
+  }
+
+  private closeSession(): void {
+    for (const cleanUp of this.sessionCleanups.splice(0)) cleanUp();
+    clearTimeout(this.connectTimer);
+    this.closeLink();
+    this.session?.close();
+    this.session = null;
+    this.sessionId = null;
+  }
+
+  private openLink(session: SignalingSession, { isOfferer, iceConfiguration }: RoomAccess): void {
+    this.closeLink();
+    this.startConnectTimer();
+    this.link = new PeerLink({
+      connection: this.primitives.createConnection({ ...iceConfiguration, bundlePolicy: 'max-bundle' }),
+      isOfferer,
+      getLocalTrack: (kind) => this.captures[kind].getTrack(),
+      onLocalNegotiation: (negotiation) => session.updateState({ negotiation }),
+      onRemoteTrack: (track) => this.remoteMedia.addTrack(track),
+      onConnectionChange: (isConnected) => this.handleConnectionChange(isConnected),
+      onNegotiationError: () => this.store.setState({ connectionStatus: 'failed' }),
+    });
+  }
+
+  private closeLink(): void {
+    this.remoteMedia.releaseTracks();
+    this.link?.close();
+    this.link = null;
+  }
+
+  private applyPartnerState({ isCameraEnabled, isMicEnabled, negotiation }: PeerState): void {
+    this.store.setState({ isPartnerCameraEnabled: isCameraEnabled, isPartnerMicEnabled: isMicEnabled });
+    if (negotiation) this.link?.applyRemoteNegotiation(negotiation);
+  }
+
+  private async handleTrackChange(kind: TrackKind): Promise<void> {
+    this.publishDeviceState();
+    await this.link?.updateLocalTrack(kind);
+  }
+
+  private publishDeviceState(): void {
+    this.session?.updateState({
+      isCameraEnabled: this.captures.video.getTrack() !== null,
+      isMicEnabled: this.captures.audio.getTrack() !== null,
+    });
+  }
+
+  private handleConnectionChange(isConnected: boolean): void {
+    if (isConnected) {
+      clearTimeout(this.connectTimer);
+      this.store.setState({ connectionStatus: 'connected' });
+    } else if (this.store.getState().connectionStatus === 'connected') {
+      this.startConnectTimer();
+    }
+  }
+
+  private startConnectTimer(): void {
+    clearTimeout(this.connectTimer);
+    this.store.setState({ connectionStatus: 'connecting' });
+    this.connectTimer = setTimeout(() => this.store.setState({ connectionStatus: 'failed' }), CONNECT_TIMEOUT_MS);
+  }
+}
