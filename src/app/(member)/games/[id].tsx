@@ -1,12 +1,19 @@
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { ThemeProvider } from 'react-native-paper';
 
-import SafeScreen from '@/components/ui/safe-screen';
-import ScreenHeader from '@/components/ui/screen-header';
+import GameLoader from '@/components/game/game-loader';
+import { darkTheme } from '@/theme/themes';
 
 export default function GameScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isFocused = useIsFocused();
   return (
-    <SafeScreen>
-      <ScreenHeader title="Game" />
-    </SafeScreen>
+    <ThemeProvider theme={darkTheme}>
+      {isFocused && <StatusBar style="light" />}
+      {/* The key starts each game with its own state, so the camera and microphone are off again. */}
+      <GameLoader key={id} gameId={id} />
+    </ThemeProvider>
   );
 }

@@ -1,0 +1,65 @@
+import type { GameSnapshot } from '@charmade/contract/games';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import ChoiceButtons from '@/components/game/choice-buttons';
+import ChoiceOutcome from '@/components/game/choice-outcome';
+import EndingLayout from '@/components/game/ending-layout';
+import RoundList from '@/components/game/round-list';
+import ScaleIn from '@/components/game/scale-in';
+import AppText from '@/components/ui/app-text';
+import UserAvatar from '@/components/ui/user-avatar';
+import { useAccount } from '@/hooks/use-account';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { getMaxScore, getScoreVerdict } from '@/lib/game-text';
+import { spacing } from '@/theme/tokens';
+
+export default function FinalScreen({
+  game,
+  onSafetyPress,
+  onExit,
+}: {
+  game: GameSnapshot;
+  onSafetyPress: () => void;
+  onExit: () => void;
+}): ReactNode {
+  const { partner, score } = game;
+  const { colors } = useAppTheme();
+  const ownPhotoUrl = useAccount().data?.profile?.photos[0]?.thumbnailUrl;
+  const maxScore = getMaxScore(game.roundCount);
+  const isChoosing = game.phase === 'deciding' && !game.decision?.ownChoice;
+  useAnnouncement(`You scored ${score} of ${maxScore} points together.`);
+
+  return (
+    <EndingLayout
+      onSafetyPress={onSafetyPress}
+      footer={isChoosing ? <ChoiceButtons game={game} /> : <ChoiceOutcome game={game} onExit={onExit} />}
+    >
+      <View style={styles.photos}>
+        <UserAvatar url={ownPhotoUrl} size={88} />
+        <UserAvatar
+          url={partner.thumbnailUrl}
+          size={96}
+          style={[styles.partnerPhoto, { borderColor: colors.background }]}
+        />
+      </View>
+      <ScaleIn style={styles.total}>
+        <AppText variant="displayLarge" color="success" isCentered>
+          {score}
+          <AppText variant="headlineSmall" color="onSurfaceVariant">{` / ${maxScore}`}</AppText>
+        </AppText>
+        <AppText role="heading" variant="headlineSmall" isCentered>
+          {getScoreVerdict(score, maxScore)}
+        </AppText>
+      </ScaleIn>
+      <RoundList results={game.roundResults} partnerName={partner.displayName} />
+    </EndingLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  photos: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  partnerPhoto: { marginLeft: -spacing.lg, borderWidth: spacing.xs },
+  total: { alignSelf: 'center' },
+});

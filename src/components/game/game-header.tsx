@@ -1,0 +1,50 @@
+import type { GameSnapshot } from '@charmade/contract/games';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import PhaseTimer from '@/components/game/phase-timer';
+import SafetyButton from '@/components/game/safety-button';
+import ScoreBar from '@/components/game/score-bar';
+import AppText from '@/components/ui/app-text';
+import RoundIconButton from '@/components/ui/round-icon-button';
+import { formatProgress, getMaxScore, getPhaseTitle } from '@/lib/game-text';
+import { mediaColors, spacing } from '@/theme/tokens';
+
+// The header shares its row with three controls, and must leave room for the video.
+const MAX_FONT_SCALE = 1.2;
+
+export default function GameHeader({
+  game,
+  onLeavePress,
+  onSafetyPress,
+}: {
+  game: GameSnapshot;
+  onLeavePress: () => void;
+  onSafetyPress: () => void;
+}): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <RoundIconButton icon="close" label="Leave" variant="tonal" onPress={onLeavePress} />
+        <SafetyButton onPress={onSafetyPress} />
+        <View style={styles.titles}>
+          <AppText role="heading" variant="titleMedium" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {getPhaseTitle(game)}
+          </AppText>
+          <AppText variant="bodyMedium" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.progress}>
+            {formatProgress(game)}
+          </AppText>
+        </View>
+        <PhaseTimer key={game.phase} phase={game.phase} endsAt={game.phaseEndsAt} />
+      </View>
+      <ScoreBar score={game.score} maxScore={getMaxScore(game.roundCount)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  titles: { flex: 1 },
+  progress: { color: mediaColors.secondaryText },
+});

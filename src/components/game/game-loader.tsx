@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import GameFlow from '@/components/game/game-flow';
+import EmptyState from '@/components/ui/empty-state';
+import ErrorState from '@/components/ui/error-state';
+import LoadingState from '@/components/ui/loading-state';
+import SafeScreen from '@/components/ui/safe-screen';
+import ScreenHeader from '@/components/ui/screen-header';
+import { useGame } from '@/hooks/use-game';
+import { hasErrorCode } from '@/lib/request-error';
+
+export default function GameLoader({ gameId }: { gameId: string }): ReactNode {
+  const { data: game, error, refetch } = useGame(gameId);
+  if (game) return <GameFlow game={game} />;
+
+  if (!error) {
+    return (
+      <SafeScreen>
+        <LoadingState />
+      </SafeScreen>
+    );
+  }
+
+  return (
+    <SafeScreen>
+      <ScreenHeader title="Charades" />
+      {hasErrorCode(error, 'game_not_found') ? (
+        <EmptyState icon="drama-masks" title="This game has ended" message="You can start a new one from any chat." />
+      ) : (
+        <ErrorState error={error} onRetry={refetch} />
+      )}
+    </SafeScreen>
+  );
+}

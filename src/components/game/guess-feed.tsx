@@ -1,0 +1,48 @@
+import type { GameSnapshot } from '@charmade/contract/games';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import OverlayChip from '@/components/game/overlay-chip';
+import ScaleIn from '@/components/game/scale-in';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { formatClueHint } from '@/lib/game-text';
+import { spacing } from '@/theme/tokens';
+
+/** Wrong guesses at the foot of the video: large for the actor, and beside the hint for the guesser. */
+export default function GuessFeed({ game }: { game: GameSnapshot }): ReactNode {
+  const latestGuess = game.recentGuesses.at(-1);
+  const previousGuess = game.recentGuesses.at(-2);
+  const feedback = latestGuess ? `${latestGuess.isClose ? 'So close' : 'Not it'}: “${latestGuess.text}”` : '';
+  const isActor = game.role === 'actor';
+  useAnnouncement(feedback);
+
+  return (
+    <View style={[styles.feed, !isActor && styles.guesserFeed]}>
+      {isActor && previousGuess && <OverlayChip text={previousGuess.text} />}
+      {!isActor && <OverlayChip text={formatClueHint(game)} />}
+      {latestGuess && (
+        <ScaleIn key={latestGuess.guessNumber} style={styles.latestGuess}>
+          <OverlayChip
+            text={isActor && !latestGuess.isClose ? latestGuess.text : feedback}
+            tone={latestGuess.isClose ? 'gold' : 'neutral'}
+            isLarge={isActor}
+          />
+        </ScaleIn>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  feed: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    pointerEvents: 'none',
+  },
+  guesserFeed: { flexDirection: 'row', flexWrap: 'wrap-reverse', justifyContent: 'space-between' },
+  latestGuess: { maxWidth: '100%' },
+});

@@ -1,0 +1,104 @@
+import { ACTING_SECONDS, GAME_ROUND_COUNT, type GameSnapshot } from '@charmade/contract/games';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import PreviewCard from '@/components/game/preview-card';
+import SafetyButton from '@/components/game/safety-button';
+import AppIcon, { type IconName } from '@/components/ui/app-icon';
+import AppText from '@/components/ui/app-text';
+import PillButton from '@/components/ui/pill-button';
+import RoundIconButton from '@/components/ui/round-icon-button';
+import SafeScreen from '@/components/ui/safe-screen';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { useGameCommand } from '@/hooks/use-game';
+import type { GameConnection } from '@/hooks/use-game-heartbeat';
+import { radii, spacing } from '@/theme/tokens';
+
+function listRules(roundCount: number): { icon: IconName; text: string }[] {
+  const rounds = roundCount === GAME_ROUND_COUNT ? 'Four rounds' : 'Two rounds';
+  return [
+    { icon: 'drama-masks', text: 'Take turns acting out a clue. No talking!' },
+    { icon: 'timer-outline', text: `${rounds}, ${ACTING_SECONDS} seconds each.` },
+    { icon: 'star-four-points-outline', text: 'Guess fast and you both score more.' },
+  ];
+}
+
+function getJoinStatus({ hasPartnerJoined, partner }: GameSnapshot, connection: GameConnection): string {
+  if (connection === 'self_reconnecting') return 'Reconnecting…';
+  return `${partner.displayName} ${hasPartnerJoined ? 'has joined' : 'is getting ready'}`;
+}
+
+export default function PreCall({
+  game,
+  connection,
+  onLeavePress,
+  onSafetyPress,
+}: {
+  game: GameSnapshot;
+  connection: GameConnection;
+  onLeavePress: () => void;
+  onSafetyPress: () => void;
+}): ReactNode {
+  const { gameId, partner, hasJoined } = game;
+  const { colors } = useAppTheme();
+  const joinCommand = useGameCommand('game:join');
+  const status = getJoinStatus(game, connection);
+  const statusColor = game.hasPartnerJoined && connection === 'connected' ? 'success' : 'onSurfaceVariant';
+  useAnnouncement(status);
+
+  return (
+    <SafeScreen>
+      <View style={styles.header}>
+        <RoundIconButton icon="close" label="Leave" variant="tonal" onPress={onLeavePress} />
+        <View style={styles.fill}>
+          <AppText role="heading" variant="titleLarge" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            Charades with {partner.displayName}
+          </AppText>
+          <View style={styles.status}>
+            <View style={[styles.statusDot, { backgroundColor: colors[statusColor] }]} />
+            <AppText variant="bodyMedium" color={statusColor} maxFontSizeMultiplier={1.3} style={styles.fill}>
+              {status}
+            </AppText>
+          </View>
+        </View>
+        <SafetyButton onPress={onSafetyPress} />
+      </View>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <PreviewCard
+          hasJoined={hasJoined}
+          caption={game.role === 'actor' ? 'You act first' : `${partner.displayName} acts first`}
+        />
+        {listRules(game.roundCount).map(({ icon, text }) => (
+          <View key={icon} style={styles.rule}>
+            <AppIcon name={icon} color={colors.secondary} />
+            <AppText style={styles.fill}>{text}</AppText>
+          </View>
+        ))}
+      </ScrollView>
+      <PillButton
+        label={hasJoined ? `Waiting for ${partner.displayName}…` : 'Join'}
+        variant={hasJoined ? 'outlined' : 'primary'}
+        isLoading={hasJoined || joinCommand.isPending}
+        onPress={() => joinCommand.mutate({ gameId })}
+        style={styles.joinButton}
+      />
+    </SafeScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  statusDot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  rule: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  joinButton: { margin: spacing.lg },
+});

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import DeviceToggle from '@/components/game/device-toggle';
+import OverlayChip from '@/components/game/overlay-chip';
+import AppText from '@/components/ui/app-text';
+import MediaScrim from '@/components/ui/media-scrim';
+import UserAvatar from '@/components/ui/user-avatar';
+import { useAccount } from '@/hooks/use-account';
+import { useAppServices } from '@/hooks/use-app-services';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { useCall, useIsDeviceEnabled } from '@/hooks/use-call';
+import { CONTROL_HEIGHT, radii, spacing } from '@/theme/tokens';
+
+// On a shorter screen the photo would push the rules out of view.
+const MIN_WINDOW_HEIGHT_FOR_PHOTO = 660;
+
+/** Pre-call's picture of the member, with the camera and microphone toggles. */
+export default function PreviewCard({ hasJoined, caption }: { hasJoined: boolean; caption: string }): ReactNode {
+  const { colors } = useAppTheme();
+  const { height } = useWindowDimensions();
+  const { CameraPreview, VideoView } = useAppServices().video;
+  const { room, handleDeviceLoss } = useCall();
+  const localStream = useStore(room.store, (state) => state.localStream);
+  const isCameraEnabled = useIsDeviceEnabled('camera');
+  const isMicEnabled = useIsDeviceEnabled('mic');
+  const photoUrl = useAccount().data?.profile?.photos[0]?.thumbnailUrl;
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      {isCameraEnabled && !hasJoined && <CameraPreview onError={() => handleDeviceLoss('camera')} />}
+      {localStream && <VideoView stream={localStream} isLocal />}
+      {isCameraEnabled && <MediaScrim edge="bottom" style={styles.scrim} />}
+      <OverlayChip text={caption} tone="accent" />
+      <View style={styles.placeholder}>
+        {!isCameraEnabled && height >= MIN_WINDOW_HEIGHT_FOR_PHOTO && <UserAvatar url={photoUrl} size={104} />}
+        {!isCameraEnabled && <AppText color="onSurfaceVariant">Your camera is off</AppText>}
+      </View>
+      <View style={styles.toggles}>
+        <View style={styles.toggle}>
+          <DeviceToggle device="camera" size={CONTROL_HEIGHT} />
+          <AppText variant="bodyMedium" isCentered aria-hidden>
+            {isCameraEnabled ? 'Camera on' : 'Camera off'}
+          </AppText>
+        </View>
+        <View style={styles.toggle}>
+          <DeviceToggle device="mic" size={CONTROL_HEIGHT} />
+          <AppText variant="bodyMedium" isCentered aria-hidden>
+            {isMicEnabled ? 'Mic on' : 'Mic off'}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, alignItems: 'center', padding: spacing.lg, borderRadius: radii.card, overflow: 'hidden' },
+  scrim: { height: 160 },
+  placeholder: {
+    flexGrow: 1,
+    minHeight: CONTROL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+  toggles: { flexDirection: 'row' },
+  toggle: { width: 104, alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,56 @@
+import { useIsFocused } from 'expo-router';
+import { createContext, use, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { MediaDevice } from '@/adapters/video-room';
+import { useAppServices } from '@/hooks/use-app-services';
+import { createSignalingChannel } from '@/repositories/video';
+import { type Call, createCall } from '@/stores/call';
+
+export const CallContext = createContext<Call | null>(null);
+
+export function useCall(): Call {
+  const call = use(CallContext);
+  if (!call) throw new Error('useCall must be called inside CallScreen');
+  return call;
+}
+
+export function useIsDeviceEnabled(device: MediaDevice): boolean {
+  return useStore(useCall().deviceStore, ({ isEnabled }) => isEnabled[device]);
+}
+
+/** Owns a call for as long as the caller is mounted. `roomName` is null until the member has joined. */
+export function useCallLifecycle(roomName: string | null, isPartnerMuted: boolean): Call {
+  const { video, socket } = useAppServices();
+  const [call] = useState(() => createCall(video, createSignalingChannel(socket)));
+  const { room } = call;
+  const isEnabled = useStore(call.deviceStore, (state) => state.isEnabled);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!roomName) return;
+    room.join(roomName);
+    return () => room.leave();
+  }, [room, roomName]);
+
+  // An effect runs after the commit that unmounts Pre-call's preview, so the camera is free by then.
+  useEffect(() => {
+    if (!roomName) return;
+    room.setCamera(isEnabled.camera);
+    room.setMic(isEnabled.mic);
+  }, [room, roomName, isEnabled]);
+
+  useEffect(() => room.setPartnerMuted(isPartnerMuted), [room, isPartnerMuted]);
+
+  useEffect(() => {
+    if (!isFocused) return call.suspendDevices();
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'background' && call.suspendDevices(),
+    );
+    return () => subscription.remove();
+  }, [call, isFocused]);
+
+  return call;
+}
