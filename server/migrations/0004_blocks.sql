@@ -1,6 +1,8 @@
 CREATE TABLE blocks (
   blocker_id uuid NOT NULL REFERENCES users,
   blocked_id uuid NOT NULL REFERENCES users,
+  -- The name that the blocker could see when blocking, if any. The current name would reveal a hidden profile.
+  blocked_name text,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (blocker_id, blocked_id),
   CHECK (blocker_id <> blocked_id)

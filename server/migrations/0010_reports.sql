@@ -9,22 +9,15 @@ CREATE TABLE reports (
   state text NOT NULL DEFAULT 'open' CHECK (state IN ('open', 'actioned', 'dismissed')),
   -- A copy of what was reported. Null, like text, once its retention period has passed.
   evidence jsonb,
+  -- The photo files that evidence names. They are copies, with no row in photos, so they outlive the originals.
+  photo_ids uuid[] NOT NULL DEFAULT '{}',
   created_at timestamptz NOT NULL,
   resolved_at timestamptz,
   CHECK (reporter_id <> target_id),
   CHECK ((state = 'open') = (resolved_at IS NULL))
 );
 CREATE INDEX reports_open_queue ON reports ((reason <> 'underage'), sequence_number) WHERE state = 'open';
-CREATE INDEX reports_resolved_queue ON reports (state, sequence_number) WHERE state <> 'open';
+CREATE INDEX reports_resolved_queue ON reports (state, sequence_number);
 CREATE INDEX reports_reporter_id ON reports (reporter_id, created_at);
 CREATE INDEX reports_target_id ON reports (target_id, sequence_number);
 CREATE INDEX reports_evidence_expiry ON reports (resolved_at) WHERE evidence IS NOT NULL;
-
--- Copies of photo files, which outlive the originals. A row exists before its files and its report do,
--- so cleanup also finds the files of a report that failed to save.
-CREATE TABLE report_photos (
-  id uuid PRIMARY KEY,
-  report_id uuid REFERENCES reports,
-  created_at timestamptz NOT NULL
-);
-CREATE INDEX report_photos_report_id ON report_photos (report_id);

@@ -51,6 +51,10 @@ h2 {
   font-size: 1.25rem;
 }
 
+h3 {
+  font-size: 1rem;
+}
+
 a {
   color: var(--primary);
   font-weight: 600;
@@ -104,6 +108,9 @@ main {
   flex-wrap: wrap;
   align-items: center;
   gap: 8px 12px;
+  &.bottom-aligned {
+    align-items: end;
+  }
   &.spread {
     justify-content: space-between;
   }
@@ -139,6 +146,14 @@ dt,
 th {
   color: var(--on-surface-variant);
   font-size: 0.875rem;
+}
+
+.nowrap {
+  white-space: nowrap;
+}
+
+.capitalized {
+  text-transform: capitalize;
 }
 
 .error {
@@ -263,4 +278,77 @@ select {
   font:
     1rem system-ui,
     sans-serif;
+}
+
+.row-link {
+  display: inline-block;
+  min-width: 48px;
+  padding-block: 13px;
+}
+
+summary {
+  padding-block: 13px;
+  font-weight: 600;
+  cursor: pointer;
+}
+
+/* Reports and their evidence */
+
+.member-text {
+  white-space: pre-wrap;
+}
+
+.excerpt {
+  max-width: 28rem;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+blockquote {
+  padding-inline-start: 16px;
+  border-inline-start: 4px solid var(--primary);
+}
+
+.photo {
+  display: block;
+  width: 100%;
+  max-width: 12rem;
+  aspect-ratio: 4 / 5;
+  border-radius: 12px;
+  background: var(--surface-variant);
+  object-fit: contain;
+}
+
+.photo-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(9rem, 1fr));
+  gap: 12px;
+  & > div {
+    display: grid;
+    gap: 8px;
+  }
+
+  & > div > button {
+    padding: 0;
+  }
+}
+
+.transcript {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 8px;
+  list-style: none;
+  & li {
+    justify-self: end;
+    max-width: 85%;
+    padding: 8px 16px;
+    border: 1px solid var(--outline-variant);
+    border-radius: 20px;
+  }
+
+  & .from-target {
+    justify-self: start;
+    background: var(--surface-variant);
+  }
 }

@@ -5,11 +5,14 @@ import fastifyHelmet from '@fastify/helmet';
 
 import { createErrorPageHandler } from './error-pages';
 import { ANY_STAFF_ACCESS, registerStaffGuard } from './guard';
+import { memberPages } from './members';
 import { HOME_PAGES, registerViews } from './pages';
+import { reportPages } from './reports';
+import { signInPages } from './sign-in';
 import { ApiError } from '../lib/api-error';
 import type { RoutePlugin } from '../routes/route-plugin';
 
-const PAGE_ROUTES: RoutePlugin[] = [];
+const PAGE_ROUTES = [memberPages, reportPages, signInPages];
 
 // The console has no scripts, so the policy allows none.
 const CONTENT_SECURITY_DIRECTIVES = {

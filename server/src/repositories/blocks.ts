@@ -1,7 +1,8 @@
 import { executeStatement, type Queryable, queryOptionalRow, queryRows } from './database';
-import type { UserSummaryRow } from './user-summaries';
 
-interface BlockRow extends UserSummaryRow {
+interface BlockRow {
+  userId: string;
+  displayName: string | null;
   blockedAt: Date;
 }
 
@@ -9,8 +10,10 @@ interface BlockRow extends UserSummaryRow {
 export async function upsertBlock(db: Queryable, blockerId: string, blockedId: string, now: Date): Promise<boolean> {
   const rowCount = await executeStatement(
     db,
-    `INSERT INTO blocks (blocker_id, blocked_id, created_at)
-     SELECT $1, id, $3 FROM users WHERE id = $2
+    `INSERT INTO blocks (blocker_id, blocked_id, created_at, blocked_name)
+     SELECT $1::uuid, id, $3, (SELECT display_name FROM list_visible_users($1) JOIN profiles ON user_id = id WHERE id = $2)
+     FROM users
+     WHERE id = $2
      ON CONFLICT (blocker_id, blocked_id) DO UPDATE SET created_at = blocks.created_at`,
     [blockerId, blockedId, now],
   );
@@ -30,28 +33,13 @@ export function listBlockRows(
 ): Promise<BlockRow[]> {
   return queryRows<BlockRow>(
     db,
-    `SELECT blocked_id AS id, display_name AS "displayName", NULL AS "photoId", blocks.created_at AS "blockedAt"
+    `SELECT blocked_id AS "userId", blocked_name AS "displayName", created_at AS "blockedAt"
      FROM blocks
-     LEFT JOIN profiles ON profiles.user_id = blocked_id
-     WHERE blocker_id = $1 AND ($2::timestamptz IS NULL OR (blocks.created_at, blocked_id) < ($2, $3::uuid))
-     ORDER BY blocks.created_at DESC, blocked_id DESC
+     WHERE blocker_id = $1 AND ($2::timestamptz IS NULL OR (created_at, blocked_id) < ($2, $3::uuid))
+     ORDER BY created_at DESC, blocked_id DESC
      LIMIT $4`,
     [blockerId, sortKey && new Date(sortKey[0]), sortKey?.[1], limit],
   );
-}
-
-/** Finds the other member of a conversation of `userId`, whether or not it has ended. */
-export async function findConversationPartnerId(
-  db: Queryable,
-  conversationId: string,
-  userId: string,
-): Promise<string | null> {
-  const row = await queryOptionalRow<{ partnerId: string }>(
-    db,
-    'SELECT partner_id AS "partnerId" FROM conversation_members WHERE conversation_id = $1 AND user_id = $2',
-    [conversationId, userId],
-  );
-  return row?.partnerId ?? null;
 }
 
 /** Returns false when the conversation's Match has already ended. */

@@ -5,20 +5,15 @@ import { z } from 'zod';
 
 import type { ServiceContext } from './context';
 import { endSharedActivity } from './shared-activity';
-import { toUserSummary } from './user-summaries';
 import { ApiError } from '../lib/api-error';
 import { createPage, decodeCursor } from '../lib/cursors';
-import {
-  deleteBlock,
-  findConversationPartnerId,
-  insertUnmatch,
-  listBlockRows,
-  upsertBlock,
-} from '../repositories/blocks';
+import { deleteBlock, insertUnmatch, listBlockRows, upsertBlock } from '../repositories/blocks';
+import { lockConversationAccess } from '../repositories/conversations';
 import { runInTransaction } from '../repositories/database';
 import { lockUsers } from '../repositories/users';
 
 const PAGE_SIZE = 50;
+const HIDDEN_USER_NAME = 'Hidden member';
 
 const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
@@ -40,19 +35,19 @@ export async function unblockUser(context: ServiceContext, blockerId: string, bl
 export async function listBlocks(context: ServiceContext, blockerId: string, cursor?: string): Promise<Page<Block>> {
   const rows = await listBlockRows(context.pool, blockerId, decodeCursor(sortKeySchema, cursor), PAGE_SIZE + 1);
   const blocks = rows.map((row) => ({
-    userId: row.id,
-    displayName: toUserSummary(context, blockerId, row).displayName,
+    userId: row.userId,
+    displayName: row.displayName ?? HIDDEN_USER_NAME,
     blockedAt: row.blockedAt.toISOString(),
   }));
   return createPage(blocks, PAGE_SIZE, (block) => [block.blockedAt, block.userId]);
 }
 
 export async function unmatchPartner(context: ServiceContext, userId: string, conversationId: string): Promise<void> {
-  const partnerId = await findConversationPartnerId(context.pool, conversationId, userId);
-  if (!partnerId) throw new ApiError(404, 'not_found', "We couldn't find that chat.");
   await runInTransaction(context.pool, async (db) => {
-    await lockUsers(db, [userId, partnerId]);
+    const conversation = await lockConversationAccess(db, userId, conversationId);
+    if (!conversation) throw new ApiError(404, 'not_found', "We couldn't find that chat.");
     const isUnmatched = await insertUnmatch(db, conversationId, context.clock.now());
-    if (isUnmatched) await endSharedActivity(context, db, { userId, partnerId }, { keepsMatches: false });
+    if (!isUnmatched) return;
+    await endSharedActivity(context, db, { userId, partnerId: conversation.partnerId }, { keepsMatches: false });
   });
 }

@@ -1,3 +1,17 @@
-import type { ServiceContext } from './context';
+import { subDays } from 'date-fns';
 
-export async function deleteOldEvidence(_context: ServiceContext): Promise<void> {}
+import type { ServiceContext } from './context';
+import { clearEvidence, listExpiredEvidence } from '../repositories/evidence';
+
+const EVIDENCE_RETENTION_DAYS = 90;
+const BATCH_SIZE = 500;
+
+/** Erases the note, evidence and photo copies of reports that were resolved long enough ago. */
+export async function deleteOldEvidence({ pool, clock, photoStore }: ServiceContext): Promise<void> {
+  const resolvedBefore = subDays(clock.now(), EVIDENCE_RETENTION_DAYS);
+  for (const { reportId, photoIds } of await listExpiredEvidence(pool, resolvedBefore, BATCH_SIZE)) {
+    // The files go first, so that the next run finds them again after a failure.
+    await Promise.all(photoIds.map((photoId) => photoStore.deletePhoto(photoId)));
+    await clearEvidence(pool, reportId);
+  }
+}

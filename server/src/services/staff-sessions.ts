@@ -1,15 +1,19 @@
 import { randomBytes } from 'node:crypto';
 
+import type { Credentials } from '@charmade/contract/sessions';
 import { addHours } from 'date-fns';
 
 import type { ServiceContext } from './context';
+import { consumeSignInCode, issueSignInCode } from './sign-in-codes';
 import { logStaffAction } from './staff-actions';
+import { ApiError } from '../lib/api-error';
 import { createKeyedHash } from '../lib/keyed-hash';
 import type { Staff } from '../lib/staff';
 import { runInTransaction } from '../repositories/database';
 import {
   deleteExpiredStaffSessions,
   deleteStaffSession,
+  findStaffByEmail,
   findStaffBySession,
   insertStaffSession,
 } from '../repositories/staff';
@@ -31,6 +35,20 @@ export async function createStaffSession(context: ServiceContext, staff: Staff):
     await logStaffAction(context, db, staff, { action: 'sign_in' });
   });
   return token;
+}
+
+/** Answers alike for any address, so the sign-in page does not reveal who is on the staff. */
+export async function requestStaffCode(context: ServiceContext, email: string, ipAddress: string): Promise<void> {
+  const staff = await findStaffByEmail(context.pool, email);
+  await issueSignInCode(context, { email, ipAddress, audience: 'staff' }, { isDeliverable: staff !== null });
+}
+
+/** Returns the new session's token. */
+export async function signInStaff(context: ServiceContext, { email, code }: Credentials): Promise<string> {
+  await consumeSignInCode(context, { email, audience: 'staff' }, code);
+  const staff = await findStaffByEmail(context.pool, email);
+  if (!staff) throw new ApiError(403, 'forbidden', 'That address has no staff account.');
+  return createStaffSession(context, staff);
 }
 
 export function findSignedInStaff(context: ServiceContext, token: string): Promise<Staff | null> {

@@ -18,7 +18,7 @@ export default function SafetySteps({
   isVisible,
   target,
   subject,
-  canUnmatch = true,
+  isReportOnly = false,
   onDismiss,
   onContactEnded,
   children,
@@ -27,15 +27,15 @@ export default function SafetySteps({
   target: { id: string; displayName: string };
   /** What a report is about. Without it, the report is about the profile. A conversation also offers Unmatch. */
   subject?: ReportSubject;
-  /** False for a conversation that has ended. */
-  canUnmatch?: boolean;
+  /** Skips the menu, for a conversation that has ended. */
+  isReportOnly?: boolean;
   onDismiss: () => void;
   /** Called after a block or an unmatch. */
   onContactEnded?: () => void;
   /** Shown above the menu's own rows. */
   children?: ReactNode;
 }): ReactNode {
-  const [step, setStep] = useState<Step>('menu');
+  const [step, setStep] = useState<Step>(isReportOnly ? 'report' : 'menu');
   const form = useForm<ReportForm>({ resolver: zodResolver(reportFormSchema), defaultValues: { text: '' } });
   const report = useCreateReport();
   const block = useBlockUser();
@@ -75,7 +75,7 @@ export default function SafetySteps({
         <SafetyMenu
           displayName={name}
           isAboutMessage={Boolean(subject?.messageId)}
-          canUnmatch={canUnmatch && Boolean(conversationId)}
+          canUnmatch={Boolean(conversationId)}
           onSelect={setStep}
           onCancel={onDismiss}
         >

@@ -1,0 +1,20 @@
+import type { AccountStatus } from '@charmade/contract/accounts';
+import { z } from 'zod';
+
+const SANCTIONS = ['suspend', 'lock_underage', 'ban'] as const;
+
+export const SANCTION_STATUSES = { suspend: 'suspended', lock_underage: 'underage_locked', ban: 'banned' } as const;
+
+export const accountActionSchema = z.enum([...SANCTIONS, 'reinstate', 'release_address', 'erase_lock']);
+export type AccountAction = z.infer<typeof accountActionSchema>;
+
+/** Lists what a moderator can do to an account. For a deleted one, a sanction goes to its denylisted address. */
+export function listAccountActions(
+  status: AccountStatus,
+  { isDenylisted, isLockedByAgeGate }: { isDenylisted: boolean; isLockedByAgeGate: boolean },
+): AccountAction[] {
+  if (isLockedByAgeGate) return ['erase_lock'];
+  if (status === 'deleted') return isDenylisted ? ['release_address', 'ban'] : [];
+  const sanctions = SANCTIONS.filter((sanction) => SANCTION_STATUSES[sanction] !== status);
+  return status === 'active' ? sanctions : ['reinstate', ...sanctions];
+}

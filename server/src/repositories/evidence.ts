@@ -1,0 +1,101 @@
+import { executeStatement, type Queryable, queryOptionalRow, queryRows } from './database';
+import { MESSAGE_COLUMNS, type MessageRow } from './messages';
+import type { UserRow } from './users';
+import type { GuessEvidence, ProfileEvidence } from '../lib/evidence';
+
+export interface ModeratedUserRow extends UserRow {
+  createdAt: Date;
+  profile: ProfileEvidence | null;
+}
+
+/** Ignores visibility, so the result is for staff only. */
+export function findModeratedUser(db: Queryable, userId: string): Promise<ModeratedUserRow | null> {
+  return queryOptionalRow<ModeratedUserRow>(
+    db,
+    `SELECT id, auth_id AS email, status, date_of_birth AS "dateOfBirth",
+            age_lock_expires_at AS "ageLockExpiresAt", created_at AS "createdAt",
+            (SELECT json_build_object('displayName', display_name, 'bio', bio, 'gender', gender,
+                                      'cityName', name || ', ' || country,
+                                      'interests', interests, 'photoIds', photo_ids)
+             FROM profiles JOIN cities ON cities.id = city_id
+             WHERE user_id = $1) AS profile
+     FROM users
+     WHERE id = $1`,
+    [userId],
+  );
+}
+
+export function listExpiredEvidence(
+  db: Queryable,
+  resolvedBefore: Date,
+  limit: number,
+): Promise<{ reportId: string; photoIds: string[] }[]> {
+  return queryRows(
+    db,
+    `SELECT id AS "reportId", photo_ids AS "photoIds"
+     FROM reports
+     WHERE resolved_at <= $1 AND evidence IS NOT NULL
+     LIMIT $2`,
+    [resolvedBefore, limit],
+  );
+}
+
+export async function clearEvidence(db: Queryable, reportId: string): Promise<void> {
+  await executeStatement(db, `UPDATE reports SET text = NULL, evidence = NULL, photo_ids = '{}' WHERE id = $1`, [
+    reportId,
+  ]);
+}
+
+/** True for a photo on the user's profile or in a report against them. An unreported chat photo stays private. */
+export async function isPhotoOpenToModerators(db: Queryable, userId: string, photoId: string): Promise<boolean> {
+  const rows = await queryRows(
+    db,
+    `SELECT FROM profiles WHERE user_id = $1 AND $2 = ANY(photo_ids)
+     UNION ALL SELECT FROM reports WHERE target_id = $1 AND $2 = ANY(photo_ids)`,
+    [userId, photoId],
+  );
+  return rows.length > 0;
+}
+
+/** Lists the guesses in order, or returns null unless the game's players are `reporterId` and `targetId`. */
+export async function findGameGuesses(
+  db: Queryable,
+  gameId: string,
+  reporterId: string,
+  targetId: string,
+): Promise<GuessEvidence[] | null> {
+  // player_a acts in the odd rounds, and so guesses in the even ones.
+  const row = await queryOptionalRow<{ guesses: GuessEvidence[] }>(
+    db,
+    `SELECT ARRAY(
+              SELECT json_build_object('roundNumber', round_number, 'text', text,
+                                       'isFromTarget', (round_number % 2 = 0) = (player_a = $3))
+              FROM game_guesses
+              WHERE game_id = $1
+              ORDER BY round_number, guess_number) AS guesses
+     FROM games
+     WHERE id = $1 AND (player_a, player_b) IN (($2, $3), ($3, $2))`,
+    [gameId, reporterId, targetId],
+  );
+  return row?.guesses ?? null;
+}
+
+/** Lists the messages in order, or returns null unless the Hello's users are `reporterId` and `targetId`. */
+export async function findHelloMessages(
+  db: Queryable,
+  helloId: string,
+  reporterId: string,
+  targetId: string,
+): Promise<MessageRow[] | null> {
+  const row = await queryOptionalRow<{ messages: MessageRow[] }>(
+    db,
+    `SELECT ARRAY(
+              SELECT to_json(message)
+              FROM (SELECT ${MESSAGE_COLUMNS} FROM messages WHERE hello_id = $1) AS message
+              ORDER BY sequence) AS messages
+     FROM hellos
+     WHERE id = $1 AND (user_a, user_b) IN (($2, $3), ($3, $2))`,
+    [helloId, reporterId, targetId],
+  );
+  return row?.messages ?? null;
+}

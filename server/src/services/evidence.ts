@@ -1,0 +1,75 @@
+import type { ReportRequest } from '@charmade/contract/reports';
+
+import type { ServiceContext } from './context';
+import { ApiError } from '../lib/api-error';
+import type { Evidence, MessageEvidence, PhotoCopy } from '../lib/evidence';
+import { findConversationAccess } from '../repositories/conversations';
+import type { Queryable } from '../repositories/database';
+import { findGameGuesses, findHelloMessages, findModeratedUser } from '../repositories/evidence';
+import { listMessagesAround, type MessageRow } from '../repositories/messages';
+
+const MESSAGE_RADIUS = 30;
+
+/** The same for an unknown id and for something that the reporter and the target did not share. */
+function throwSubjectNotFound(): never {
+  throw new ApiError(404, 'not_found', "We couldn't find what you're reporting.");
+}
+
+async function findChatMessages(
+  db: Queryable,
+  conversationId: string,
+  reporterId: string,
+  { targetId, messageId }: ReportRequest,
+): Promise<MessageRow[] | null> {
+  const conversation = await findConversationAccess(db, reporterId, conversationId);
+  if (conversation?.partnerId !== targetId) return null;
+  return listMessagesAround(db, conversationId, messageId ?? null, MESSAGE_RADIUS);
+}
+
+function toMessageEvidence(rows: MessageRow[], { targetId, messageId }: ReportRequest): MessageEvidence[] {
+  return rows
+    .filter(({ kind }) => kind !== 'system')
+    .map(({ id, senderId, body, photoId, sentAt }) => {
+      const isFromTarget = senderId === targetId;
+      return { isFromTarget, isReported: id === messageId, body, photoId: isFromTarget ? photoId : null, sentAt };
+    });
+}
+
+/** Reads the target's profile and all that `request` attaches. The photo ids in the result are the originals'. */
+export async function collectEvidence(db: Queryable, reporterId: string, request: ReportRequest): Promise<Evidence> {
+  const { targetId, conversationId, helloId, gameId, messageId } = request;
+  const { profile } = (await findModeratedUser(db, targetId)) ?? throwSubjectNotFound();
+  const evidence: Evidence = { profile, chatMessages: null, helloMessages: null, guesses: null };
+
+  if (conversationId) {
+    const rows = (await findChatMessages(db, conversationId, reporterId, request)) ?? throwSubjectNotFound();
+    evidence.chatMessages = toMessageEvidence(rows, request);
+  }
+  if (helloId) {
+    const rows = (await findHelloMessages(db, helloId, reporterId, targetId)) ?? throwSubjectNotFound();
+    evidence.helloMessages = toMessageEvidence(rows, request);
+  }
+  if (gameId) evidence.guesses = (await findGameGuesses(db, gameId, reporterId, targetId)) ?? throwSubjectNotFound();
+
+  const messages = [...(evidence.chatMessages ?? []), ...(evidence.helloMessages ?? [])];
+  if (messageId && !messages.some(({ isReported }) => isReported)) throwSubjectNotFound();
+  return evidence;
+}
+
+/** Logs a failure instead of throwing it, because a report without a photo is worth more than a refused report. */
+export async function copyEvidencePhotos(
+  { photoStore, logger }: ServiceContext,
+  photoCopies: PhotoCopy[],
+): Promise<void> {
+  async function copyPhoto({ sourceId, copyId }: PhotoCopy): Promise<void> {
+    const [full, thumbnail] = await Promise.all([
+      photoStore.readPhoto(sourceId, 'full'),
+      photoStore.readPhoto(sourceId, 'thumbnail'),
+    ]);
+    if (full && thumbnail) await photoStore.writePhoto(copyId, { full, thumbnail });
+  }
+
+  await Promise.all(photoCopies.map(copyPhoto)).catch((error: unknown) =>
+    logger.error({ err: error }, 'evidence photos could not be copied'),
+  );
+}
