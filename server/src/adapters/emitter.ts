@@ -7,6 +7,8 @@ export interface Emitter {
   emitToUser<Name extends ServerEventName>(userId: string, name: Name, payload: ServerEventPayload<Name>): void;
   /** Skips the other processes when the user has a socket on this one. For events whose loss heals itself. */
   emitToPlayer<Name extends ServerEventName>(userId: string, name: Name, payload: ServerEventPayload<Name>): void;
+  /** Reaches every socket on every server process. */
+  emitToAll<Name extends ServerEventName>(name: Name, payload: ServerEventPayload<Name>): void;
   /** Closes the user's sockets on every server process. */
   disconnectUser(userId: string): void;
 }
@@ -24,6 +26,9 @@ export function createSocketEmitter(io: Server): Emitter {
       const room = getUserRoom(userId);
       const scope = io.sockets.adapter.rooms.has(room) ? io.local : io;
       scope.to(room).emit<string>(name, serverEvents[name].parse(payload));
+    },
+    emitToAll(name, payload) {
+      io.emit<string>(name, serverEvents[name].parse(payload));
     },
     disconnectUser(userId) {
       io.in(getUserRoom(userId)).disconnectSockets(true);

@@ -1,6 +1,7 @@
 import type { Job } from './scheduler';
 import { eraseExpiredAgeLocks } from '../services/age-lock-expiry';
 import { deleteOldEvidence } from '../services/evidence-cleanup';
+import { deleteOldGuesses } from '../services/guess-cleanup';
 import { deleteUnusedPhotos } from '../services/photo-cleanup';
 import { deleteExpiredCredentials } from '../services/session-cleanup';
 
@@ -9,6 +10,7 @@ const CLEANUP_INTERVAL_MS = 5 * 60 * 1000;
 export const cleanupJobs: Job[] = [
   deleteExpiredCredentials,
   deleteOldEvidence,
+  deleteOldGuesses,
   deleteUnusedPhotos,
   eraseExpiredAgeLocks,
 ].map((run) => ({ run, intervalMs: CLEANUP_INTERVAL_MS }));

@@ -2,10 +2,10 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import ChatSync from '@/components/chats/chat-sync';
+import DiscoveryHost from '@/components/discovery/discovery-host';
 import InviteHost from '@/components/invites/invite-host';
 import MatchHost from '@/components/matches/match-host';
 import BannerHost from '@/components/notifications/banner-host';
-import RushHost from '@/components/rush/rush-host';
 import { useGoldSync } from '@/hooks/use-gold-sync';
 import { useSocketConnection } from '@/hooks/use-socket';
 
@@ -29,7 +29,7 @@ export default function MemberLayout(): ReactNode {
       <ChatSync />
       <InviteHost />
       <MatchHost />
-      <RushHost />
+      <DiscoveryHost />
       <BannerHost />
     </>
   );

@@ -1,54 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
-import type { IconName } from '@/components/ui/app-icon';
-import AppText from '@/components/ui/app-text';
 import BottomSheet from '@/components/ui/bottom-sheet';
-import ErrorText from '@/components/ui/error-text';
-import IconBadge from '@/components/ui/icon-badge';
-import PillButton from '@/components/ui/pill-button';
-import { getErrorMessage, hasErrorCode } from '@/lib/request-error';
+import ConfirmPrompt from '@/components/ui/confirm-prompt';
 
 export default function ConfirmSheet({
   isVisible,
-  icon,
-  title,
-  message,
-  confirmLabel,
-  cancelLabel = 'Cancel',
-  isDestructive = false,
-  isLoading = false,
-  error,
-  onConfirm,
-  onCancel,
-}: {
-  isVisible: boolean;
-  icon: IconName;
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-  isLoading?: boolean;
-  /** The failure of the last attempt to confirm. */
-  error?: Error | null;
-  onConfirm: () => void;
-  onCancel: () => void;
-}): ReactNode {
+  ...promptProps
+}: { isVisible: boolean } & ComponentProps<typeof ConfirmPrompt>): ReactNode {
   return (
-    <BottomSheet isVisible={isVisible} label={title} onDismiss={onCancel}>
-      <IconBadge icon={icon} />
-      <AppText role="heading" variant="headlineLarge">
-        {title}
-      </AppText>
-      <AppText color="onSurfaceVariant">{message}</AppText>
-      <ErrorText message={error && getErrorMessage(error)} />
-      <PillButton
-        label={hasErrorCode(error, 'no_connection') ? 'Retry' : confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        isLoading={isLoading}
-        onPress={onConfirm}
-      />
-      <PillButton label={cancelLabel} variant="text" isDisabled={isLoading} onPress={onCancel} />
+    <BottomSheet isVisible={isVisible} label={promptProps.title} onDismiss={promptProps.onCancel}>
+      <ConfirmPrompt {...promptProps} />
     </BottomSheet>
   );
 }

@@ -1,3 +1,0 @@
-export default function RushHost(): null {
-  return null;
-}
