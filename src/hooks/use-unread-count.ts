@@ -1,3 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useAppServices } from '@/hooks/use-app-services';
+import { getUnreadCount } from '@/repositories/conversations';
+import { CHAT_REFETCH_INTERVAL_MS, UNREAD_COUNT_QUERY_KEY } from '@/stores/chat-cache';
+
 export function useUnreadCount(): number {
-  return 0;
+  const { api } = useAppServices();
+  const { data: unreadCount = 0 } = useQuery({
+    queryKey: UNREAD_COUNT_QUERY_KEY,
+    queryFn: () => getUnreadCount(api),
+    refetchInterval: CHAT_REFETCH_INTERVAL_MS,
+    meta: { isPersisted: true },
+  });
+  return unreadCount;
 }

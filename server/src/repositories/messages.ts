@@ -3,7 +3,8 @@ import pg from 'pg';
 
 import { executeStatement, type Queryable, queryOneRow, queryOptionalRow, queryRows } from './database';
 
-const UNIQUE_VIOLATION = '23505';
+// Violated when a copy of the message is stored, or its photo deleted, while an insert waits for its locks.
+const RACED_CONSTRAINTS = ['messages_pkey', 'messages_photo_id_fkey'];
 
 export interface MessageRow extends Omit<Message, 'photo' | 'sentAt'> {
   photoId: string | null;
@@ -15,7 +16,7 @@ export interface MessageRow extends Omit<Message, 'photo' | 'sentAt'> {
 export const MESSAGE_COLUMNS = `id, sequence, sender_id AS "senderId", kind, body, photo_id AS "photoId",
   system_event AS "systemEvent", sent_at AS "sentAt"`;
 
-interface InsertedMessageRow extends MessageRow {
+export interface InsertedMessageRow extends MessageRow {
   recipientId: string;
   senderName: string;
 }
@@ -48,8 +49,7 @@ export async function insertMessage(
       [message.id, message.conversationId, senderId, message.kind, body, photoId, now],
     );
   } catch (error) {
-    // A copy of this message, sent on another socket, committed while this statement waited for the locks.
-    if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION) return null;
+    if (error instanceof pg.DatabaseError && RACED_CONSTRAINTS.includes(error.constraint ?? '')) return null;
     throw error;
   }
 }

@@ -4,12 +4,20 @@ import { z } from 'zod';
 
 import type { ServiceContext } from './context';
 import { sendNotification } from './notifications';
+import { claimPhotos } from './photos';
 import { ApiError } from '../lib/api-error';
 import { assertConversationOpen, assertConversationReadable } from '../lib/conversation-access';
 import { createPage, decodeCursor } from '../lib/cursors';
 import { toPhoto } from '../lib/photo-urls';
 import { findConversationAccess } from '../repositories/conversations';
-import { findMessageRow, insertMessage, listMessageRows, type MessageRow } from '../repositories/messages';
+import { runInTransaction } from '../repositories/database';
+import {
+  findMessageRow,
+  type InsertedMessageRow,
+  insertMessage,
+  listMessageRows,
+  type MessageRow,
+} from '../repositories/messages';
 
 const PAGE_SIZE = 30;
 
@@ -33,6 +41,20 @@ export async function listMessages(
   return createPage(messages, PAGE_SIZE, ({ sequence }) => sequence);
 }
 
+function storeMessage(
+  context: ServiceContext,
+  senderId: string,
+  message: NewMessage,
+): Promise<InsertedMessageRow | null> {
+  const now = context.clock.now();
+  if (message.kind === 'text') return insertMessage(context.pool, senderId, message, now);
+  return runInTransaction(context.pool, async (db) => {
+    const insertedRow = await insertMessage(db, senderId, message, now);
+    if (insertedRow) await claimPhotos(db, senderId, [message.photoId]);
+    return insertedRow;
+  });
+}
+
 /** For a message that was not inserted: returns its first copy when it is a retry, and throws the refusal otherwise. */
 async function getStoredCopy(context: ServiceContext, senderId: string, message: NewMessage): Promise<MessageRow> {
   const access = await findConversationAccess(context.pool, senderId, message.conversationId);
@@ -49,7 +71,7 @@ async function getStoredCopy(context: ServiceContext, senderId: string, message:
 /** Stores and delivers a message. Sending the same id again succeeds, and delivers nothing new. */
 export async function sendMessage(context: ServiceContext, senderId: string, message: NewMessage): Promise<void> {
   const { conversationId } = message;
-  const insertedRow = await insertMessage(context.pool, senderId, message, context.clock.now());
+  const insertedRow = await storeMessage(context, senderId, message);
   if (insertedRow) {
     const { recipientId, senderName, body } = insertedRow;
     context.emitter.emitToUser(recipientId, 'message:created', {

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 
+import ConnectionNotice from '@/components/chats/connection-notice';
+import ConversationList from '@/components/chats/conversation-list';
 import SafeScreen from '@/components/ui/safe-screen';
 import ScreenHeader from '@/components/ui/screen-header';
 
 export default function ChatsScreen(): ReactNode {
   return (
-    <SafeScreen>
+    <SafeScreen hasBottomInset={false}>
       <ScreenHeader title="Chats" />
+      <ConnectionNotice />
+      <ConversationList />
     </SafeScreen>
   );
 }

@@ -1,12 +1,11 @@
+import { idParamsSchema } from '@charmade/contract/primitives';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import SafeScreen from '@/components/ui/safe-screen';
-import ScreenHeader from '@/components/ui/screen-header';
+import ConversationLoader from '@/components/chats/conversation-loader';
 
 export default function ConversationScreen(): ReactNode {
-  return (
-    <SafeScreen>
-      <ScreenHeader title="Conversation" />
-    </SafeScreen>
-  );
+  // A link can hold any text, and the id becomes part of request paths.
+  const { data: params } = idParamsSchema.safeParse(useLocalSearchParams());
+  return params ? <ConversationLoader key={params.id} conversationId={params.id} /> : <Redirect href="/chats" />;
 }

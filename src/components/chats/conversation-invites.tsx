@@ -1,0 +1,46 @@
+import type { Conversation } from '@charmade/contract/conversations';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import InviteButton from '@/components/invites/invite-button';
+import InviteStatus from '@/components/invites/invite-status';
+import { spacing } from '@/theme/tokens';
+
+/** The invite buttons above the composer. They give their space to the messages while the keyboard is open. */
+export default function ConversationInvites({ conversation }: { conversation: Conversation }): ReactNode {
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const conversationId = conversation.id;
+  return (
+    <View>
+      <View style={styles.status}>
+        <InviteStatus partnerId={conversation.partner.id} />
+      </View>
+      {!isKeyboardVisible && (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.buttons}>
+          <InviteButton
+            request={{ kind: 'game', conversationId, origin: 'chat' }}
+            label="Play charades"
+            icon="drama-masks"
+            variant="outlined"
+            isCompact
+            style={styles.button}
+          />
+          <InviteButton
+            request={{ kind: 'hello', conversationId }}
+            label="3-Minute Hello"
+            variant="outlined"
+            isCompact
+            style={styles.button}
+          />
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { paddingHorizontal: spacing.md },
+  buttons: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,98 @@
+import type { Conversation } from '@charmade/contract/conversations';
+import type { SystemEvent } from '@charmade/contract/messages';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import ChatFrame from '@/components/chats/chat-frame';
+import ConnectionNotice from '@/components/chats/connection-notice';
+import ConversationComposer from '@/components/chats/conversation-composer';
+import ConversationHeader from '@/components/chats/conversation-header';
+import ConversationIntro from '@/components/chats/conversation-intro';
+import ConversationInvites from '@/components/chats/conversation-invites';
+import MessageList from '@/components/chats/message-list';
+import MessageListSkeleton from '@/components/chats/message-list-skeleton';
+import PhotoViewer from '@/components/chats/photo-viewer';
+import ReadOnlyNotice from '@/components/chats/read-only-notice';
+import InviteButton from '@/components/invites/invite-button';
+import ErrorState from '@/components/ui/error-state';
+import PillButton from '@/components/ui/pill-button';
+import { useAccount } from '@/hooks/use-account';
+import { useMessages, useReadPosition } from '@/hooks/use-messages';
+import { useOutbox } from '@/hooks/use-outbox';
+
+export default function ConversationView({
+  conversation,
+  onOpenMenu,
+}: {
+  conversation: Conversation;
+  /** Opens the safety menu for one message, or for the whole conversation. */
+  onOpenMenu: (messageId?: string) => void;
+}): ReactNode {
+  const { id: conversationId, partner } = conversation;
+  const ownId = useAccount().data?.id;
+  const history = useMessages(conversationId);
+  const messages = history.data ?? [];
+  const outbox = useOutbox(conversationId, messages);
+  useReadPosition(conversationId, partner.id, messages);
+  const [viewedMessageId, setViewedMessageId] = useState<string | null>(null);
+  const viewedPhoto = messages.find(({ id }) => id === viewedMessageId)?.photo;
+  const isOpen = conversation.state === 'open';
+  const hasEarlierMessages = history.hasNextPage || !history.data;
+
+  function loadEarlierMessages(): void {
+    if (hasEarlierMessages) void history.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function renderEmptyState(): ReactNode {
+    if (history.data) return isOpen && <ConversationIntro partner={partner} />;
+    return history.error ? <ErrorState error={history.error} onRetry={history.refetch} /> : <MessageListSkeleton />;
+  }
+
+  function renderInviteBack(event: SystemEvent): ReactNode {
+    if (!isOpen || event.type !== 'missed_invite' || event.inviterId !== partner.id) return null;
+    const request = { kind: event.inviteKind, conversationId, origin: 'chat' } as const;
+    return <InviteButton request={request} label="Invite back" variant="text" />;
+  }
+
+  return (
+    <>
+      <View aria-hidden={Boolean(viewedPhoto)} style={StyleSheet.absoluteFill}>
+        <ChatFrame header={<ConversationHeader conversation={conversation} onOpenMenu={onOpenMenu} />}>
+          <ConnectionNotice />
+          <MessageList
+            messages={messages}
+            pendingMessages={outbox.pendingMessages}
+            ownId={ownId}
+            partnerName={partner.displayName}
+            emptyState={renderEmptyState()}
+            header={
+              hasEarlierMessages ? (
+                <PillButton
+                  label="Earlier messages"
+                  variant="text"
+                  isLoading={history.isFetching}
+                  onPress={loadEarlierMessages}
+                />
+              ) : null
+            }
+            onStartReached={loadEarlierMessages}
+            onOpenMenu={({ id }) => onOpenMenu(id)}
+            onOpenPhoto={setViewedMessageId}
+            onRetry={outbox.retryMessage}
+            onDiscard={outbox.discardMessage}
+            renderSystemAction={renderInviteBack}
+          />
+          {isOpen ? (
+            <>
+              <ConversationInvites conversation={conversation} />
+              <ConversationComposer conversationId={conversationId} onSend={outbox.sendMessage} />
+            </>
+          ) : (
+            <ReadOnlyNotice conversation={conversation} />
+          )}
+        </ChatFrame>
+      </View>
+      {viewedPhoto && <PhotoViewer photo={viewedPhoto} onClose={() => setViewedMessageId(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Conversation, ConversationDetail } from '@charmade/contract/conversations';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { useAppServices } from '@/hooks/use-app-services';
+import { consentToConversation, getConversation, listConversations } from '@/repositories/conversations';
+import {
+  CHAT_REFETCH_INTERVAL_MS,
+  CONVERSATION_LIST_QUERY_KEY,
+  findListedConversation,
+  getConversationQueryKey,
+  refetchConversation,
+} from '@/stores/chat-cache';
+
+export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
+  const { api } = useAppServices();
+  const isFocused = useIsFocused();
+  return useInfiniteQuery({
+    queryKey: CONVERSATION_LIST_QUERY_KEY,
+    queryFn: ({ pageParam }) => listConversations(api, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    refetchInterval: isFocused && CHAT_REFETCH_INTERVAL_MS,
+    meta: { isPersisted: true },
+  });
+}
+
+/** Starts from the Chats list's copy, so the screen opens at once, offline too. */
+export function useConversation(conversationId: string): UseQueryResult<ConversationDetail> {
+  const { api, queryClient } = useAppServices();
+  return useQuery({
+    queryKey: getConversationQueryKey(conversationId),
+    queryFn: () => getConversation(api, conversationId),
+    initialData: () => findListedConversation(queryClient, conversationId),
+    staleTime: 0,
+    refetchInterval: CHAT_REFETCH_INTERVAL_MS,
+  });
+}
+
+export function useConversationConsent(conversationId: string): UseMutationResult<void, Error, void> {
+  const { api, queryClient } = useAppServices();
+  return useMutation({
+    mutationFn: () => consentToConversation(api, conversationId),
+    onSuccess: () => refetchConversation(queryClient, conversationId),
+  });
+}

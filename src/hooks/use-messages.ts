@@ -1,0 +1,43 @@
+import type { Message } from '@charmade/contract/messages';
+import { focusManager, useInfiniteQuery, type UseInfiniteQueryResult, useMutation } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+
+import { useAppServices } from '@/hooks/use-app-services';
+import { useIsSocketConnected } from '@/hooks/use-socket';
+import { markConversationRead } from '@/repositories/conversations';
+import { listMessages } from '@/repositories/messages';
+import { cacheReadPosition, CHAT_REFETCH_INTERVAL_MS, getMessagesQueryKey } from '@/stores/chat-cache';
+
+/** The loaded history, oldest first. The next page holds older messages. */
+export function useMessages(conversationId: string): UseInfiniteQueryResult<Message[]> {
+  const { api } = useAppServices();
+  return useInfiniteQuery({
+    queryKey: getMessagesQueryKey(conversationId),
+    queryFn: ({ pageParam }) => listMessages(api, conversationId, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items).reverse(),
+    staleTime: 0,
+    refetchInterval: CHAT_REFETCH_INTERVAL_MS,
+  });
+}
+
+/** Marks `messages` as read while the member can see them: the screen is on top and the app in the foreground. */
+export function useReadPosition(conversationId: string, partnerId: string, messages: Message[]): void {
+  const { api, queryClient } = useAppServices();
+  const isScreenFocused = useIsFocused();
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isConnected = useIsSocketConnected();
+  const lastReceivedId = messages.findLast(({ senderId }) => senderId === partnerId)?.id;
+
+  const { mutate: saveReadPosition } = useMutation({
+    mutationFn: (sequence: number) => markConversationRead(api, conversationId, sequence),
+    onSuccess: (_reply, sequence) => cacheReadPosition(queryClient, conversationId, sequence),
+  });
+  const markAllRead = useEffectEvent(() => saveReadPosition(messages.at(-1)?.sequence ?? 0));
+
+  useEffect(() => {
+    if (lastReceivedId && isScreenFocused && isAppActive && isConnected) markAllRead();
+  }, [lastReceivedId, isScreenFocused, isAppActive, isConnected]);
+}
