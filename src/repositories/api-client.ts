@@ -1,6 +1,6 @@
 import { type ErrorReply, errorReplySchema } from '@charmade/contract/errors';
 import { type SessionTokens, sessionTokensSchema } from '@charmade/contract/sessions';
-import { AxiosError, type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
+import { AxiosError, type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 import type { z } from 'zod';
 
 import type { TokenStore } from '@/adapters/token-store';
@@ -31,7 +31,7 @@ export function createApiClient({
   /** Called with every error reply, so the caller can react to a blocked account or an outdated app. */
   onRefusal: (reply: ErrorReply) => void;
 }): ApiClient {
-  let pendingRefresh: Promise<void> | null = null;
+  const pendingRefreshes = new Map<SessionTokens, Promise<void>>();
 
   function convertToRequestError(error: unknown): unknown {
     if (!isAxiosError(error)) return error;
@@ -42,10 +42,20 @@ export function createApiClient({
     return new RequestError(reply.code, reply.message);
   }
 
+  /** Replaces the outcome of `operation` with an error once its session has ended, so none reaches the next member. */
+  function bindToSession<Result>(operation: Promise<Result>): Promise<Result> {
+    const sessionNumber = tokenStore.getSessionNumber();
+    return operation.finally(() => {
+      if (tokenStore.getSessionNumber() !== sessionNumber)
+        throw new RequestError('session_ended', "You're signed out.");
+    });
+  }
+
   async function sendWithTimeoutRetry(config: AxiosRequestConfig): Promise<unknown> {
+    const sendOnce = (): Promise<AxiosResponse> => bindToSession(http.request(config));
     try {
-      const response = await http.request(config).catch((error: unknown) => {
-        if (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT) return http.request(config);
+      const response = await sendOnce().catch((error: unknown) => {
+        if (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT) return sendOnce();
         throw error;
       });
       return response.data;
@@ -60,23 +70,23 @@ export function createApiClient({
     return sendWithTimeoutRetry({ ...config, headers: { ...config.headers, authorization } });
   }
 
-  async function exchangeRefreshToken(expiredTokens: SessionTokens): Promise<void> {
-    // False once the member has signed out, or another has signed in, during the request.
-    const isSameSession = (): boolean => tokenStore.getTokens() === expiredTokens;
+  async function exchangeRefreshToken({ refreshToken }: SessionTokens): Promise<void> {
     try {
-      const data = { refreshToken: expiredTokens.refreshToken };
-      const reply = await sendWithTimeoutRetry({ method: 'POST', url: '/auth/refresh', data });
-      if (isSameSession()) await tokenStore.saveTokens(sessionTokensSchema.parse(reply));
+      const reply = await sendWithTimeoutRetry({ method: 'POST', url: '/auth/refresh', data: { refreshToken } });
+      await tokenStore.saveRefreshedTokens(sessionTokensSchema.parse(reply));
     } catch (error) {
-      if (hasErrorCode(error, 'unauthorized') && isSameSession()) onUnauthorized();
+      if (hasErrorCode(error, 'unauthorized')) onUnauthorized();
       throw error;
     }
   }
 
   async function refreshTokens(expiredTokens: SessionTokens): Promise<void> {
     if (tokenStore.getTokens() !== expiredTokens) return;
-    pendingRefresh ??= exchangeRefreshToken(expiredTokens).finally(() => (pendingRefresh = null));
-    await pendingRefresh;
+    const refresh =
+      pendingRefreshes.get(expiredTokens) ??
+      exchangeRefreshToken(expiredTokens).finally(() => pendingRefreshes.delete(expiredTokens));
+    pendingRefreshes.set(expiredTokens, refresh);
+    await refresh;
   }
 
   return {
@@ -86,7 +96,7 @@ export function createApiClient({
       const tokens = tokenStore.getTokens();
       const reply = await sendWithCurrentToken(config).catch(async (error: unknown) => {
         if (!tokens || !hasErrorCode(error, 'unauthorized')) throw error;
-        await refreshTokens(tokens);
+        await bindToSession(refreshTokens(tokens));
         return sendWithCurrentToken(config);
       });
       return replySchema.parse(reply);

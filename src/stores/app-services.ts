@@ -48,7 +48,7 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
 
   function applyRefusal({ code, status }: ErrorReply): void {
     if (code === 'update_required') useSessionStore.setState({ isAppOutdated: true });
-    if (status) {
+    if (status && status !== useSessionStore.getState().blockedStatus) {
       useSessionStore.setState({ blockedStatus: status });
       // Without a cached account, a restart cannot show any screen before the server has answered.
       void clearCaches();
@@ -64,7 +64,7 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
   async function startSession(tokens: SessionTokens): Promise<void> {
     useSessionStore.setState({ blockedStatus: null });
     await clearCaches();
-    await tokenStore.saveTokens(tokens);
+    await tokenStore.saveSignInTokens(tokens);
     await queryClient.prefetchQuery(createAccountQuery(api));
     useSessionStore.setState({ status: 'signed_in' });
   }
