@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 
-import SafeScreen from '@/components/ui/safe-screen';
-import ScreenHeader from '@/components/ui/screen-header';
+import CodeStep from '@/components/sign-in/code-step';
+import EmailStep from '@/components/sign-in/email-step';
+import { useSignInProgress } from '@/hooks/use-sign-in';
 
 export default function WelcomeScreen(): ReactNode {
+  const { step, email, resendAvailableAt, showCodeStep, showEmailStep } = useSignInProgress();
+
+  if (step === 'restoring') return null;
+  if (step === 'email') return <EmailStep initialEmail={email} onCodeSent={showCodeStep} />;
   return (
-    <SafeScreen>
-      <ScreenHeader title="Welcome" />
-    </SafeScreen>
+    <CodeStep email={email} resendAvailableAt={resendAvailableAt} onCodeSent={showCodeStep} onBack={showEmailStep} />
   );
 }
