@@ -39,7 +39,7 @@ export default function ConversationLoader({ conversationId }: { conversationId:
           isVisible={menu !== null}
           target={isEnded ? { id: conversation.partnerId, displayName: 'this member' } : conversation.partner}
           subject={{ conversationId, ...menu }}
-          canUnmatch={!isEnded}
+          isReportOnly={isEnded}
           onDismiss={() => setMenu(null)}
           onContactEnded={goBack}
         />

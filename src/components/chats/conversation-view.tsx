@@ -1,4 +1,5 @@
 import type { Conversation } from '@charmade/contract/conversations';
+import type { InviteRequest } from '@charmade/contract/invites';
 import type { SystemEvent } from '@charmade/contract/messages';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,7 +51,10 @@ export default function ConversationView({
 
   function renderInviteBack(event: SystemEvent): ReactNode {
     if (!isOpen || event.type !== 'missed_invite' || event.inviterId !== partner.id) return null;
-    const request = { kind: event.inviteKind, conversationId, origin: 'chat' } as const;
+    const request: InviteRequest =
+      event.inviteKind === 'game'
+        ? { kind: 'game', conversationId, origin: 'chat' }
+        : { kind: 'hello', conversationId };
     return <InviteButton request={request} label="Invite back" variant="text" />;
   }
 
