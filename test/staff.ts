@@ -37,7 +37,7 @@ export function createAdminClient(server: { url: string }): AdminClient {
     cookies,
     getPage: (path) => sendAdminRequest(path),
     async submitForm(path, fields) {
-      const { html } = await sendAdminRequest('/not-found');
+      const { html } = await sendAdminRequest('/sign-in');
       const body = new URLSearchParams({ _csrf: html.match(CSRF_FIELD)?.[1] ?? '', ...fields });
       return sendAdminRequest(path, { method: 'POST', body });
     },

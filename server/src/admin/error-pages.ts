@@ -13,10 +13,15 @@ function resolveStaffError(error: FastifyError, request: FastifyRequest): ApiErr
   return new ApiError(statusCode, 'invalid_form', "That form couldn't be accepted. Reload the page and try again.");
 }
 
-/** Builds a handler that renders `template` with `errorMessage`, and with the submitted fields as `form`. */
-export function createErrorPageHandler(template: string, title: string): ErrorHandler {
+/** Builds a handler that renders `template` with `data`, `errorMessage` and the submitted fields as `form`. */
+export function createErrorPageHandler(template: string, title: string, data: object = {}): ErrorHandler {
   return (error, request, reply) => {
     const { statusCode, message } = resolveStaffError(error, request);
-    return renderPage(reply.code(statusCode), template, { title, errorMessage: message, form: request.body ?? {} });
+    return renderPage(reply.code(statusCode), template, {
+      ...data,
+      title,
+      errorMessage: message,
+      form: request.body ?? {},
+    });
   };
 }

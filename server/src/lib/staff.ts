@@ -21,6 +21,7 @@ export const STAFF_ACTION_LABELS = {
   release_address: 'Allowed the address to sign up again',
   remove_photo: 'Removed a photo',
   create_rush_session: 'Scheduled a Rush session',
+  edit_rush_session: 'Edited a Rush session',
   cancel_rush_session: 'Cancelled a Rush session',
 };
 

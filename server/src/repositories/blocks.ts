@@ -1,4 +1,4 @@
-import { executeStatement, type Queryable, queryOptionalRow, queryRows } from './database';
+import { executeStatement, type Queryable, queryRows } from './database';
 
 interface BlockRow {
   userId: string;

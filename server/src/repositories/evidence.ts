@@ -1,7 +1,7 @@
 import { executeStatement, type Queryable, queryOptionalRow, queryRows } from './database';
 import { MESSAGE_COLUMNS, type MessageRow } from './messages';
 import type { UserRow } from './users';
-import type { GuessEvidence, ProfileEvidence } from '../lib/evidence';
+import type { ProfileEvidence } from '../lib/evidence';
 
 export interface ModeratedUserRow extends UserRow {
   createdAt: Date;
@@ -55,29 +55,6 @@ export async function isPhotoOpenToModerators(db: Queryable, userId: string, pho
     [userId, photoId],
   );
   return rows.length > 0;
-}
-
-/** Lists the guesses in order, or returns null unless the game's players are `reporterId` and `targetId`. */
-export async function findGameGuesses(
-  db: Queryable,
-  gameId: string,
-  reporterId: string,
-  targetId: string,
-): Promise<GuessEvidence[] | null> {
-  // player_a acts in the odd rounds, and so guesses in the even ones.
-  const row = await queryOptionalRow<{ guesses: GuessEvidence[] }>(
-    db,
-    `SELECT ARRAY(
-              SELECT json_build_object('roundNumber', round_number, 'text', text,
-                                       'isFromTarget', (round_number % 2 = 0) = (player_a = $3))
-              FROM game_guesses
-              WHERE game_id = $1
-              ORDER BY round_number, guess_number) AS guesses
-     FROM games
-     WHERE id = $1 AND (player_a, player_b) IN (($2, $3), ($3, $2))`,
-    [gameId, reporterId, targetId],
-  );
-  return row?.guesses ?? null;
 }
 
 /** Lists the messages in order, or returns null unless the Hello's users are `reporterId` and `targetId`. */

@@ -2,10 +2,11 @@ import type { ReportRequest } from '@charmade/contract/reports';
 
 import type { ServiceContext } from './context';
 import { ApiError } from '../lib/api-error';
-import type { Evidence, MessageEvidence, PhotoCopy } from '../lib/evidence';
+import type { Evidence, GuessEvidence, MessageEvidence, PhotoCopy } from '../lib/evidence';
 import { findConversationAccess } from '../repositories/conversations';
 import type { Queryable } from '../repositories/database';
-import { findGameGuesses, findHelloMessages, findModeratedUser } from '../repositories/evidence';
+import { findHelloMessages, findModeratedUser } from '../repositories/evidence';
+import { findGame, listGameGuesses } from '../repositories/games';
 import { listMessagesAround, type MessageRow } from '../repositories/messages';
 
 const MESSAGE_RADIUS = 30;
@@ -24,6 +25,22 @@ async function findChatMessages(
   const conversation = await findConversationAccess(db, reporterId, conversationId);
   if (conversation?.partnerId !== targetId) return null;
   return listMessagesAround(db, conversationId, messageId ?? null, MESSAGE_RADIUS);
+}
+
+async function findGameGuesses(
+  db: Queryable,
+  gameId: string,
+  reporterId: string,
+  targetId: string,
+): Promise<GuessEvidence[] | null> {
+  const game = await findGame(db, gameId);
+  if (!game?.players.every(({ id }) => id === reporterId || id === targetId)) return null;
+  const guesses = await listGameGuesses(db, gameId);
+  return guesses.map(({ guesserId, roundNumber, text }) => ({
+    isFromTarget: guesserId === targetId,
+    roundNumber,
+    text,
+  }));
 }
 
 function toMessageEvidence(rows: MessageRow[], { targetId, messageId }: ReportRequest): MessageEvidence[] {

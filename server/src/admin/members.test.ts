@@ -1,0 +1,144 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { createMatchedPair } from '../../../test/matches';
+import { sendTestMessage } from '../../../test/messages';
+import { countStoredPhotos, uploadTestPhoto } from '../../../test/photos';
+import { createTestReport } from '../../../test/reports';
+import { setUpTestServer } from '../../../test/server-suite';
+import { signInByEmail } from '../../../test/sessions';
+import { type AdminClient, signInTestStaff } from '../../../test/staff';
+import { createTestUser } from '../../../test/users';
+import { listReportsAgainst } from '../repositories/reports';
+import { listStaffActions } from '../repositories/staff-actions';
+
+const server = await setUpTestServer();
+
+let moderator: AdminClient;
+beforeEach(async () => {
+  moderator = await signInTestStaff(server, 'moderator');
+});
+
+/** Finds the account by its address, as a moderator would, and submits `action` for it. */
+async function submitAction(email: string, action: string): Promise<{ status: number }> {
+  const { headers } = await moderator.submitForm('/member-search', { email });
+  return moderator.submitForm(`${headers.get('location')?.replace('/admin', '')}/actions`, { action });
+}
+
+async function getStatusAfterSignIn(email: string): Promise<string> {
+  const session = await signInByEmail(server, email);
+  return (await session.sendRequest('GET', '/me')).body.status;
+}
+
+describe.each([
+  ['suspend', 'suspended'],
+  ['ban', 'banned'],
+  ['lock_underage', 'underage_locked'],
+])('the sanction %s', (action, expectedStatus) => {
+  it(`makes the account ${expectedStatus}`, async () => {
+    const user = await createTestUser(server);
+
+    await submitAction(user.email, action);
+
+    expect(await user.sendRequest('GET', '/me')).toMatchObject({ status: 403, body: { status: expectedStatus } });
+  });
+
+  it('is lifted by reinstate', async () => {
+    const user = await createTestUser(server);
+    await submitAction(user.email, action);
+
+    await submitAction(user.email, 'reinstate');
+
+    expect((await user.sendRequest('GET', '/me')).body.status).toBe('active');
+  });
+});
+
+it('leaves open a report that arrived after the moderator loaded the page', async () => {
+  const { firstUser: maya, secondUser: sam } = await createMatchedPair(server);
+  await createTestReport(maya, sam, { reason: 'scam' });
+  const { html } = await moderator.getPage(`/members/${sam.id}`);
+  const lastSeenSequenceNumber = String(html.match(/(?<=name="lastSeenSequenceNumber" value=")\d+/));
+  await createTestReport(maya, sam, { reason: 'underage' });
+
+  await moderator.submitForm(`/members/${sam.id}/actions`, { action: 'suspend', lastSeenSequenceNumber });
+
+  expect(await listReportsAgainst(server.context.pool, sam.id)).toMatchObject([
+    { reason: 'underage', state: 'open' },
+    { reason: 'scam', state: 'actioned' },
+  ]);
+});
+
+it("logs each action with the moderator's address", async () => {
+  const { firstUser: maya, secondUser: sam } = await createMatchedPair(server);
+
+  await moderator.submitForm(`/reports/${await createTestReport(maya, sam)}/resolution`, { state: 'dismissed' });
+  await moderator.submitForm(`/members/${sam.id}/photos/${sam.photoIds[0]}/removal`);
+  await submitAction(sam.email, 'ban');
+
+  expect(await listStaffActions(server.context.pool, sam.id)).toMatchObject([
+    { action: 'ban', staffEmail: 'moderator@charmade.test' },
+    { action: 'remove_photo', staffEmail: 'moderator@charmade.test' },
+    { action: 'dismiss_report', staffEmail: 'moderator@charmade.test' },
+  ]);
+});
+
+describe('an account that the age gate locked', () => {
+  it.each([
+    ['erase_lock', 'active'],
+    ['reinstate', 'underage_locked'],
+  ])('after %s, signs in as %s', async (action, expectedStatus) => {
+    const email = 'mistyped@charmade.test';
+    const session = await signInByEmail(server, email);
+    await session.sendRequest('PUT', '/me/date-of-birth', { dateOfBirth: '2016-03-14', timeZone: 'Europe/London' });
+
+    await submitAction(email, action);
+
+    expect(await getStatusAfterSignIn(email)).toBe(expectedStatus);
+  });
+});
+
+it('refuses erase_lock for an account that a moderator locked', async () => {
+  const user = await createTestUser(server);
+  await submitAction(user.email, 'lock_underage');
+
+  expect((await submitAction(user.email, 'erase_lock')).status).toBe(409);
+});
+
+describe('the address of an account deleted under an open report', () => {
+  it.each([
+    ['release_address', 'active'],
+    ['ban', 'banned'],
+  ])('after %s, signs up as %s', async (action, expectedStatus) => {
+    const { firstUser: maya, secondUser: sam } = await createMatchedPair(server);
+    await createTestReport(maya, sam);
+    await sam.sendRequest('DELETE', '/me');
+
+    await submitAction(sam.email, action);
+
+    expect(await getStatusAfterSignIn(sam.email)).toBe(expectedStatus);
+  });
+});
+
+it('says when no account has the searched address', async () => {
+  const reply = await moderator.submitForm('/member-search', { email: 'unknown@charmade.test' });
+
+  expect(reply).toMatchObject({ status: 404, html: expect.stringContaining('No account has that address.') });
+});
+
+describe('photos', () => {
+  it('removes a photo from the profile and from the disk', async () => {
+    const user = await createTestUser(server, { photoCount: 2 });
+
+    await moderator.submitForm(`/members/${user.id}/photos/${user.photoIds[0]}/removal`);
+
+    expect((await user.sendRequest('GET', '/me')).body.profile.photos).toMatchObject([{ id: user.photoIds[1] }]);
+    expect(await countStoredPhotos(server)).toEqual({ rowCount: 1, fileCount: 2 });
+  });
+
+  it('does not serve a chat photo that nobody has reported', async () => {
+    const { secondUser: sam, conversationId } = await createMatchedPair(server);
+    const { id: photoId } = await uploadTestPhoto(sam);
+    await sendTestMessage(server, sam, conversationId, { photoId });
+
+    expect((await moderator.getPage(`/members/${sam.id}/photos/${photoId}/full`)).status).toBe(404);
+  });
+});
