@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
 
-import SafeScreen from '@/components/ui/safe-screen';
-import ScreenHeader from '@/components/ui/screen-header';
+import ProfileSetupForm from '@/components/profile/profile-setup-form';
 
 export default function ProfileSetupScreen(): ReactNode {
-  return (
-    <SafeScreen>
-      <ScreenHeader title="ProfileSetup" />
-    </SafeScreen>
-  );
+  return <ProfileSetupForm />;
 }

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 
-import SafeScreen from '@/components/ui/safe-screen';
-import ScreenHeader from '@/components/ui/screen-header';
+import PreferencesForm from '@/components/preferences/preferences-form';
+import { useAccount } from '@/hooks/use-account';
 
 export default function PreferencesScreen(): ReactNode {
-  return (
-    <SafeScreen>
-      <ScreenHeader title="Preferences" />
-    </SafeScreen>
-  );
+  const preferences = useAccount().data?.preferences;
+  return preferences && <PreferencesForm preferences={preferences} />;
 }

@@ -1,0 +1,25 @@
+import { type Gender, genderSchema } from '@charmade/contract/profiles';
+import type { ReactNode } from 'react';
+
+import ChipGroup from '@/components/profile/chip-group';
+import SelectableChip from '@/components/ui/selectable-chip';
+import { useProfileField } from '@/hooks/use-profile-field';
+
+const GENDER_LABELS: Record<Gender, string> = { woman: 'Woman', man: 'Man', nonbinary: 'Nonbinary' };
+
+export default function GenderField(): ReactNode {
+  const { value, errorMessage, setValue } = useProfileField('gender');
+  return (
+    <ChipGroup label="Gender" role="radiogroup" errorMessage={errorMessage}>
+      {genderSchema.options.map((gender) => (
+        <SelectableChip
+          key={gender}
+          role="radio"
+          label={GENDER_LABELS[gender]}
+          isSelected={gender === value}
+          onPress={() => setValue(gender)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
