@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createPageSchema } from './pages';
 import { idSchema, timestampSchema } from './primitives';
 import { userSummarySchema } from './user-summaries';
 
@@ -29,5 +30,9 @@ export const inviteSchema = z.object({
   serverTime: timestampSchema,
 });
 export type Invite = z.infer<typeof inviteSchema>;
+
+export const invitePageSchema = createPageSchema(inviteSchema);
+
+export type InviteAction = 'accept' | 'decline' | 'cancel';
 
 export const inviteServerEvents = { 'invite:state': inviteSchema };

@@ -1,8 +1,19 @@
 import type { helloClientEvents } from '@charmade/contract/hellos';
 
 import type { EventHandlers } from './event-handlers';
+import { createMessageLimit } from './messages';
 import type { ServiceContext } from '../services/context';
+import { sendHelloMessage } from '../services/hello-messages';
+import { leaveHello, submitHelloChoice } from '../services/hellos';
 
-export function createHelloEventHandlers(_context: ServiceContext): EventHandlers<typeof helloClientEvents> {
-  return {} as never;
+export function createHelloEventHandlers(context: ServiceContext): EventHandlers<typeof helloClientEvents> {
+  const messageLimit = createMessageLimit();
+  return {
+    async 'hello:send-message'(message, { userId, receivedAt }) {
+      await messageLimit.consume(userId, receivedAt);
+      return { sentMessage: await sendHelloMessage(context, userId, message, receivedAt) };
+    },
+    'hello:submit-choice': ({ helloId, choice }, { userId }) => submitHelloChoice(context, userId, helloId, choice),
+    'hello:leave': ({ helloId }, { userId }) => leaveHello(context, userId, helloId),
+  };
 }

@@ -1,0 +1,58 @@
+import type { NewHelloMessage } from '@charmade/contract/hellos';
+import type { Message } from '@charmade/contract/messages';
+import type { Page } from '@charmade/contract/pages';
+import { z } from 'zod';
+
+import type { ServiceContext } from './context';
+import { toMessage } from './messages';
+import { ApiError } from '../lib/api-error';
+import { createPage, decodeCursor } from '../lib/cursors';
+import { assertHelloActive, assertHelloParticipant, getParticipantIndex } from '../lib/hellos';
+import { runInTransaction } from '../repositories/database';
+import { findSentHelloMessage, insertHelloMessage, listHelloMessageRows } from '../repositories/hello-messages';
+import { findHelloRow, lockHelloRow } from '../repositories/hellos';
+
+const PAGE_SIZE = 100;
+
+const sortKeySchema = z.int32().min(1);
+
+/** A closed Hello lists nothing: its messages are kept only as evidence for a report. */
+export async function listHelloMessages(
+  context: ServiceContext,
+  userId: string,
+  helloId: string,
+  cursor: string | undefined,
+): Promise<Page<Message>> {
+  const hello = await findHelloRow(context.pool, helloId);
+  assertHelloParticipant(hello, userId);
+  const beforeSequence = decodeCursor(sortKeySchema, cursor);
+  const isReadable = hello.state !== 'closed' && hello.canSeePartner[getParticipantIndex(hello, userId)];
+  const rows = isReadable ? await listHelloMessageRows(context.pool, helloId, beforeSequence, PAGE_SIZE + 1) : [];
+  const messages = rows.map((row) => toMessage(context, userId, row));
+  return createPage(messages, PAGE_SIZE, ({ sequence }) => sequence);
+}
+
+/** Stores and delivers a message that arrived in time. Sending the same id again returns the first copy. */
+export function sendHelloMessage(
+  context: ServiceContext,
+  senderId: string,
+  newMessage: NewHelloMessage,
+  receivedAt: Date,
+): Promise<Message> {
+  const { helloId } = newMessage;
+  return runInTransaction(context.pool, async (db) => {
+    const hello = await lockHelloRow(db, helloId);
+    assertHelloParticipant(hello, senderId);
+    const storedCopy = await findSentHelloMessage(db, senderId, newMessage);
+    if (storedCopy) return toMessage(context, senderId, storedCopy);
+
+    assertHelloActive(hello, receivedAt);
+    const row = await insertHelloMessage(db, senderId, newMessage, receivedAt);
+    if (!row) throw new ApiError(409, 'message_id_in_use', "That message couldn't be sent. Please write it again.");
+    const message = toMessage(context, senderId, row);
+    db.afterCommit(() => {
+      for (const userId of hello.userIds) context.emitter.emitToUser(userId, 'hello:message', { ...message, helloId });
+    });
+    return message;
+  });
+}
