@@ -1,0 +1,48 @@
+import type { HelloSnapshot } from '@charmade/contract/hellos';
+import type { ReactNode } from 'react';
+
+import MessageComposer from '@/components/chats/message-composer';
+import MessageList from '@/components/chats/message-list';
+import HelloChoicePanel from '@/components/hellos/hello-choice-panel';
+import HelloGameInvite from '@/components/hellos/hello-game-invite';
+import EmptyState from '@/components/ui/empty-state';
+import { useAccount } from '@/hooks/use-account';
+import { useHelloMessages } from '@/hooks/use-hello-messages';
+import { useRemainingSeconds } from '@/hooks/use-remaining-seconds';
+
+export default function HelloChat({
+  hello,
+  partnerName,
+  onOpenMessageMenu,
+}: {
+  hello: HelloSnapshot;
+  partnerName: string;
+  onOpenMessageMenu: (messageId: string) => void;
+}): ReactNode {
+  const { data: account } = useAccount();
+  const { messages, sendText } = useHelloMessages(hello.helloId);
+  const remainingSeconds = useRemainingSeconds(hello.stateEndsAt);
+  const canWrite = hello.state === 'active' && remainingSeconds > 0;
+  return (
+    <>
+      <MessageList
+        messages={messages}
+        ownId={account?.id}
+        partnerName={partnerName}
+        onOpenMenu={({ id }) => onOpenMessageMenu(id)}
+        emptyState={
+          canWrite && (
+            <EmptyState
+              icon="hand-wave-outline"
+              title={`Say hi to ${partnerName}`}
+              message="You have three minutes. Then you each choose, in private, whether to keep talking."
+            />
+          )
+        }
+      />
+      {canWrite && <HelloGameInvite helloId={hello.helloId} />}
+      <MessageComposer isDisabled={!canWrite} onSend={sendText} />
+      {hello.state === 'deciding' && <HelloChoicePanel hello={hello} remainingSeconds={remainingSeconds} />}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import type { HelloSnapshot } from '@charmade/contract/hellos';
+import { CHOICE_SECONDS } from '@charmade/contract/private-choices';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/ui/app-text';
+import CountdownRing from '@/components/ui/countdown-ring';
+import ErrorText from '@/components/ui/error-text';
+import PillButton from '@/components/ui/pill-button';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { useSubmitHelloChoice } from '@/hooks/use-hello';
+import { getErrorMessage } from '@/lib/request-error';
+import { radii, spacing } from '@/theme/tokens';
+
+// The buttons appear where the keyboard was, so a keystroke in progress must not make the choice.
+const ENABLE_DELAY_MS = 700;
+
+export default function HelloChoicePanel({
+  hello,
+  remainingSeconds,
+}: {
+  hello: HelloSnapshot;
+  remainingSeconds: number;
+}): ReactNode {
+  const { colors } = useAppTheme();
+  const { mutate: submitChoice, isPending, variables: choice, error } = useSubmitHelloChoice(hello.helloId);
+  const [isEnabled, setIsEnabled] = useState(false);
+  const pendingChoice = isPending ? choice : null;
+  const consequence = hello.conversationId
+    ? 'Your chat pauses unless you both say yes.'
+    : "If you both say yes, you'll carry on in chat.";
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility("Time's up. Choose Continue or Pass.");
+    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <ScrollView
+      bounces={false}
+      style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+      contentContainerStyle={styles.content}
+    >
+      <View style={styles.header}>
+        <View style={styles.text}>
+          <AppText role="heading" variant="headlineSmall">
+            Keep talking?
+          </AppText>
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
+            {consequence} Your choice is private.
+          </AppText>
+        </View>
+        <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={CHOICE_SECONDS} />
+      </View>
+      <ErrorText message={error && getErrorMessage(error)} />
+      <View style={styles.buttons}>
+        <PillButton
+          label="Pass"
+          variant="outlined"
+          isLoading={pendingChoice === 'no'}
+          isDisabled={!isEnabled || pendingChoice === 'yes'}
+          onPress={() => submitChoice('no')}
+          style={styles.button}
+        />
+        <PillButton
+          label="Continue"
+          isLoading={pendingChoice === 'yes'}
+          isDisabled={!isEnabled || pendingChoice === 'no'}
+          onPress={() => submitChoice('yes')}
+          style={styles.button}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 0, margin: spacing.md, marginTop: 0, borderWidth: 1, borderRadius: radii.card },
+  content: { gap: spacing.md, padding: spacing.lg },
+  header: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.md },
+});

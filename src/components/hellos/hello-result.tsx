@@ -1,0 +1,97 @@
+import type { HelloSnapshot } from '@charmade/contract/hellos';
+import { CHOICE_SECONDS } from '@charmade/contract/private-choices';
+import { useRouter } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/components/ui/app-icon';
+import AppText from '@/components/ui/app-text';
+import CountdownRing from '@/components/ui/countdown-ring';
+import IconBadge from '@/components/ui/icon-badge';
+import PillButton from '@/components/ui/pill-button';
+import RoundIconButton from '@/components/ui/round-icon-button';
+import SafeScreen from '@/components/ui/safe-screen';
+import ScreenHeader from '@/components/ui/screen-header';
+import UserAvatar from '@/components/ui/user-avatar';
+import { useAccount } from '@/hooks/use-account';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useRemainingSeconds } from '@/hooks/use-remaining-seconds';
+import type { HelloResultKind } from '@/lib/hellos';
+import { spacing } from '@/theme/tokens';
+
+/** A result without an icon shows the pair's photos. */
+const RESULTS: Record<HelloResultKind, { icon?: IconName; title: string; message: string }> = {
+  pending: {
+    title: 'Fingers crossed',
+    message: "You'd like to keep talking. No need to wait here: if it's mutual, you'll find them in Chats.",
+  },
+  matched: { title: "It's a match, chat opened", message: 'You both said yes. Pick up right where you left off.' },
+  not_matched: { icon: 'hand-wave-outline', title: 'Not this time', message: 'Thanks for saying hello.' },
+  ended_early: { icon: 'hand-wave-outline', title: 'This Hello has ended', message: 'Thanks for saying hello.' },
+  became_game: { icon: 'drama-masks', title: 'On to charades', message: 'This Hello turned into a game.' },
+};
+
+export default function HelloResult({
+  hello,
+  kind,
+  onOpenSafetyMenu,
+}: {
+  hello: HelloSnapshot;
+  kind: HelloResultKind;
+  onOpenSafetyMenu: () => void;
+}): ReactNode {
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { colors } = useAppTheme();
+  const ownPhoto = useAccount().data?.profile?.photos[0];
+  const remainingSeconds = useRemainingSeconds(hello.stateEndsAt);
+  const { icon, title, message } = RESULTS[kind];
+  const avatarStyle = [styles.avatar, { borderColor: colors.background }];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <SafeScreen>
+      <ScreenHeader>
+        <RoundIconButton icon="shield-outline" label="Report or block" onPress={onOpenSafetyMenu} />
+      </ScreenHeader>
+      <ScrollView contentContainerStyle={styles.content}>
+        {icon ? (
+          <IconBadge icon={icon} size={96} />
+        ) : (
+          <View style={styles.avatars}>
+            <UserAvatar url={ownPhoto?.thumbnailUrl} size={120} style={avatarStyle} />
+            <UserAvatar url={hello.partner?.thumbnailUrl} size={120} style={avatarStyle} />
+          </View>
+        )}
+        <AppText role="heading" variant="headlineLarge" isCentered>
+          {title}
+        </AppText>
+        <AppText color="onSurfaceVariant" isCentered>
+          {message}
+        </AppText>
+        {kind === 'pending' && <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={CHOICE_SECONDS} />}
+      </ScrollView>
+      <View style={styles.actions}>
+        {kind === 'matched' ? (
+          <>
+            <PillButton label="Open chat" onPress={() => router.dismissTo(`/conversations/${hello.conversationId}`)} />
+            <PillButton label="Later" variant="text" onPress={goBack} />
+          </>
+        ) : (
+          <PillButton label="Done" variant={kind === 'pending' ? 'outlined' : 'primary'} onPress={goBack} />
+        )}
+      </View>
+    </SafeScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
+  avatars: { flexDirection: 'row' },
+  avatar: { marginHorizontal: -spacing.md, borderWidth: 4 },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+});
