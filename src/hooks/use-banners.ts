@@ -14,7 +14,7 @@ import { enqueueBanner, getNotificationPath } from '@/lib/banners';
 export function useBanners(): { notification: AppNotification | undefined; dismissBanner: () => void } {
   const { pushGateway } = useAppServices();
   const accountId = useAccount().data?.id;
-  const settings = useNotificationSettings();
+  const { data: settings, refetch: refetchSettings } = useNotificationSettings();
   const pathname = usePathname();
   const isLiveScreenOpen = useIsLiveScreenOpen();
   const [queue, setQueue] = useState<AppNotification[]>([]);
@@ -24,11 +24,11 @@ export function useBanners(): { notification: AppNotification | undefined; dismi
   }, [pushGateway, accountId]);
 
   useOnSocketConnect(() => {
-    if (settings.isError) void settings.refetch();
+    if (!settings) void refetchSettings();
   });
 
   useSocketEvent('notification:created', (notification) => {
-    if (!settings.data?.[notification.category]) return;
+    if (!settings?.[notification.category]) return;
     if (AppState.currentState === 'background') pushGateway?.send(notification);
     else setQueue((currentQueue) => enqueueBanner(currentQueue, notification));
   });

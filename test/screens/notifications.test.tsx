@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { MEMBER_ACCOUNT, renderApp } from './render-app';
 import { FakePushGateway } from '../../dev/fakes/fake-push-gateway';
 import { FakeTransport } from '../fakes/fake-transport';
-import { MEMBER_ACCOUNT, renderApp } from './render-app';
 
 const SETTINGS = { matches: true, messages: false, invites: true, rush: true };
 const RUSH_NOTIFICATION = { category: 'rush', title: 'Rush is open', body: 'Check in now.', conversationId: null };
