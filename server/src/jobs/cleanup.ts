@@ -2,6 +2,7 @@ import type { Job } from './scheduler';
 import { eraseExpiredAgeLocks } from '../services/age-lock-expiry';
 import { deleteOldEvidence } from '../services/evidence-cleanup';
 import { deleteOldGuesses } from '../services/guess-cleanup';
+import { deleteOldHellosAndInvites } from '../services/hello-cleanup';
 import { deleteUnusedPhotos } from '../services/photo-cleanup';
 import { deleteExpiredCredentials } from '../services/session-cleanup';
 
@@ -11,6 +12,7 @@ export const cleanupJobs: Job[] = [
   deleteExpiredCredentials,
   deleteOldEvidence,
   deleteOldGuesses,
+  deleteOldHellosAndInvites,
   deleteUnusedPhotos,
   eraseExpiredAgeLocks,
 ].map((run) => ({ run, intervalMs: CLEANUP_INTERVAL_MS }));
