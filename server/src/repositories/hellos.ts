@@ -63,6 +63,12 @@ export function lockUnfinishedHellos(db: Transaction, scope: PairScope): Promise
   );
 }
 
+/** Returns the id of the Hello that `gameId` replaced, if any. */
+export async function findReplacedHelloId(db: Queryable, gameId: string): Promise<string | null> {
+  const row = await queryOptionalRow<{ id: string }>(db, 'SELECT id FROM hellos WHERE game_id = $1', [gameId]);
+  return row?.id ?? null;
+}
+
 export function listDueHellos(db: Queryable, now: Date): Promise<{ id: string; userId: string }[]> {
   return queryRows(db, 'SELECT id, user_a AS "userId" FROM hellos WHERE state_ends_at <= $1 ORDER BY state_ends_at', [
     now,
