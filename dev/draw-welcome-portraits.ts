@@ -17,7 +17,9 @@ const PLAYERS: Record<string, StyleOptions<openPeeps.Options>> = {
     skinColor: ['d08b5b'],
     clothingColor: ['ffcf77'],
     backgroundColor: ['f8b6a2'],
-    translateX: -10,
+    translateX: -8,
+    scale: 76,
+    translateY: 16,
   },
   'welcome-actor.png': {
     head: ['short4'],

@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import WelcomeIllustration from '@/components/sign-in/welcome-illustration';
@@ -15,6 +15,8 @@ import { useRequestSignInCode } from '@/hooks/use-sign-in';
 import { getErrorMessage, hasErrorCode } from '@/lib/request-error';
 import { CONTROL_HEIGHT, spacing } from '@/theme/tokens';
 
+// Below this width, the tagline's first sentence would wrap.
+const MIN_REGULAR_WIDTH = 360;
 // Keeps the field's error and the button above the keyboard.
 const KEYBOARD_OFFSET = 2 * CONTROL_HEIGHT + spacing.md;
 
@@ -26,6 +28,7 @@ export default function EmailStep({
   onCodeSent: (email: string) => void;
 }): ReactNode {
   const router = useRouter();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const codeRequest = useRequestSignInCode();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(codeRequestSchema),
@@ -51,8 +54,8 @@ export default function EmailStep({
         <AppText variant="headlineSmall" color="primary">
           Charmade
         </AppText>
-        <WelcomeIllustration />
-        <AppText role="heading" variant="headlineLarge">
+        <WelcomeIllustration isCompact={isCompact} />
+        <AppText role="heading" variant={isCompact ? 'headlineMedium' : 'headlineLarge'}>
           {'Skip the small talk.\nAct it out.'}
         </AppText>
         <AppText color="onSurfaceVariant">Meet over a game of video charades.</AppText>

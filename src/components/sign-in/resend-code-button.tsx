@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import AppText from '@/components/ui/app-text';
 import ErrorText from '@/components/ui/error-text';
 import PillButton from '@/components/ui/pill-button';
 import { useRemainingSeconds } from '@/hooks/use-remaining-seconds';
 import { useRequestSignInCode } from '@/hooks/use-sign-in';
 import { getErrorMessage } from '@/lib/request-error';
+import { spacing } from '@/theme/tokens';
 
 export default function ResendCodeButton({
   email,
@@ -17,12 +20,19 @@ export default function ResendCodeButton({
 }): ReactNode {
   const { mutate, isPending, error } = useRequestSignInCode();
   const remainingSeconds = useRemainingSeconds(availableAt);
+
+  if (remainingSeconds > 0) {
+    return (
+      <AppText color="onSurfaceVariant" isCentered style={styles.countdown}>
+        You can ask for a new code in {remainingSeconds} s
+      </AppText>
+    );
+  }
   return (
     <>
       <PillButton
-        label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
+        label="Send a new code"
         variant="text"
-        isDisabled={remainingSeconds > 0}
         isLoading={isPending}
         onPress={() => mutate(email, { onSuccess: onCodeSent })}
       />
@@ -30,3 +40,5 @@ export default function ResendCodeButton({
     </>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] } });

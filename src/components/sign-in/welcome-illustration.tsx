@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
-import { radii, spacing } from '@/theme/tokens';
+import { radii } from '@/theme/tokens';
 
 /** Two players in the middle of a round. It takes the height that the form leaves. */
-export default function WelcomeIllustration(): ReactNode {
+export default function WelcomeIllustration({ isCompact }: { isCompact: boolean }): ReactNode {
   const { colors } = useAppTheme();
   const border = { borderColor: colors.background };
   return (
@@ -20,7 +20,12 @@ export default function WelcomeIllustration(): ReactNode {
           <Image source={require('@/assets/welcome-actor.png')} alt="" style={styles.portrait} />
         </View>
         <View style={[styles.guess, { backgroundColor: colors.secondary }]}>
-          <AppText variant="titleMedium" color="onSecondary" allowFontScaling={false} numberOfLines={1}>
+          <AppText
+            variant={isCompact ? 'labelSmall' : 'titleMedium'}
+            color="onSecondary"
+            allowFontScaling={false}
+            numberOfLines={1}
+          >
             Is it… a penguin?
           </AppText>
         </View>
@@ -46,9 +51,9 @@ const styles = StyleSheet.create({
   guess: {
     position: 'absolute',
     bottom: 0,
-    left: '8%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    right: '38%',
+    paddingHorizontal: '5%',
+    paddingVertical: '3%',
     borderRadius: radii.pill,
     transform: [{ rotate: '-3deg' }],
   },
