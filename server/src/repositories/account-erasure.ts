@@ -1,4 +1,4 @@
-import { executeStatement, type Queryable, queryRows } from './database';
+import { executeStatement, type Queryable } from './database';
 
 /** Keeps only the id, which the other person's conversation and any report still refer to. */
 export async function anonymizeUser(db: Queryable, userId: string): Promise<void> {
@@ -17,16 +17,12 @@ export async function deletePersonalRows(db: Queryable, userId: string): Promise
     db,
     `WITH deleted_sessions AS (DELETE FROM sessions WHERE user_id = $1),
           deleted_preferences AS (DELETE FROM preferences WHERE user_id = $1),
-          deleted_likes AS (DELETE FROM likes WHERE from_id = $1 OR to_id = $1),
+          deleted_notification_settings AS (DELETE FROM notification_settings WHERE user_id = $1),
+          deleted_purchases AS (DELETE FROM purchases WHERE user_id = $1),
+          deleted_seen_clues AS (DELETE FROM seen_clues WHERE user_id = $1),
           deleted_blocks AS (DELETE FROM blocks WHERE blocker_id = $1 OR blocked_id = $1),
           deleted_unmatches AS (DELETE FROM unmatches WHERE user_a = $1 OR user_b = $1)
      DELETE FROM profiles WHERE user_id = $1`,
     [userId],
   );
-}
-
-/** Returns the ids of the deleted photos. */
-export async function deleteOwnedPhotos(db: Queryable, userId: string): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(db, 'DELETE FROM photos WHERE owner_id = $1 RETURNING id', [userId]);
-  return rows.map(({ id }) => id);
 }

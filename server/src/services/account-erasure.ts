@@ -1,8 +1,9 @@
 import type { ServiceContext } from './context';
 import { hashEmail } from './denylist';
+import { deleteUserPhotos } from './photo-cleanup';
 import { endSharedActivity } from './shared-activity';
 import { ApiError } from '../lib/api-error';
-import { anonymizeUser, deleteOwnedPhotos, deletePersonalRows } from '../repositories/account-erasure';
+import { anonymizeUser, deletePersonalRows } from '../repositories/account-erasure';
 import { runInTransaction, type Transaction } from '../repositories/database';
 import {
   deleteDenylistEntries,
@@ -10,6 +11,7 @@ import {
   insertDenylistEntry,
   listDenylistReasons,
 } from '../repositories/denylist';
+import { deleteDiscoveryData } from '../repositories/likes';
 import { hasOpenReport } from '../repositories/reports';
 import { lockUser, lockUsers, type UserRow } from '../repositories/users';
 
@@ -18,10 +20,10 @@ export async function eraseAccount(context: ServiceContext, db: Transaction, use
   await lockUsers(db, [userId]);
   await anonymizeUser(db, userId);
   await deletePersonalRows(db, userId);
-  const photoIds = await deleteOwnedPhotos(db, userId);
+  await deleteDiscoveryData(db, userId);
   db.afterCommit(() => context.emitter.disconnectUser(userId));
   await endSharedActivity(context, db, { userId, partnerId: null }, { keepsMatches: true });
-  for (const photoId of photoIds) db.afterCommit(() => context.photoStore.deletePhoto(photoId));
+  await deleteUserPhotos(context, db, userId);
 }
 
 /** Denylists the address of a blocked or reported account, so deleting it escapes no moderator's decision. */
