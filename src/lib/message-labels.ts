@@ -4,7 +4,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 const DAYS_IN_WEEK = 7;
 
-function formatClockTime(date: Date, locale?: string): string {
+export function formatClockTime(date: Date, locale?: string): string {
   return date.toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' });
 }
 
