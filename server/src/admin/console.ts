@@ -8,11 +8,12 @@ import { ANY_STAFF_ACCESS, registerStaffGuard } from './guard';
 import { memberPages } from './members';
 import { HOME_PAGES, registerViews } from './pages';
 import { reportPages } from './reports';
+import { rushSchedulePages } from './rush-schedule';
 import { signInPages } from './sign-in';
 import { ApiError } from '../lib/api-error';
 import type { RoutePlugin } from '../routes/route-plugin';
 
-const PAGE_ROUTES = [memberPages, reportPages, signInPages];
+const PAGE_ROUTES = [memberPages, reportPages, signInPages, rushSchedulePages];
 
 // The console has no scripts, so the policy allows none.
 const CONTENT_SECURITY_DIRECTIVES = {

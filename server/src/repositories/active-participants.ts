@@ -1,4 +1,4 @@
-import { executeStatement, type Queryable, queryRows } from './database';
+import { executeStatement, type Queryable, queryOptionalRow, queryRows } from './database';
 import type { Pair } from '../lib/pairs';
 
 export type Activity = { gameId: string; helloId?: undefined } | { gameId?: undefined; helloId: string };
@@ -25,6 +25,15 @@ export async function listBusyUserIds(db: Queryable, userIds: string[]): Promise
     [userIds],
   );
   return rows.map(({ userId }) => userId);
+}
+
+export async function findActiveGameId(db: Queryable, userId: string): Promise<string | null> {
+  const row = await queryOptionalRow<{ gameId: string | null }>(
+    db,
+    'SELECT game_id AS "gameId" FROM active_participants WHERE user_id = $1',
+    [userId],
+  );
+  return row?.gameId ?? null;
 }
 
 /** The start of a game counts as each player's first heartbeat. */

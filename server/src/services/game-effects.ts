@@ -1,6 +1,7 @@
 import { MAX_ROUND_POINTS } from '@charmade/contract/games';
 
 import type { ServiceContext } from './context';
+import { moveHelloMessages } from './conversations';
 import { applyChoiceOutcome } from './private-choices';
 import { addSystemMessage } from './system-messages';
 import { getClueId } from '../lib/clues';
@@ -15,6 +16,7 @@ import {
 import { upsertSeenClues } from '../repositories/clues';
 import type { Transaction } from '../repositories/database';
 import type { GameRow } from '../repositories/games';
+import { findReplacedHelloId } from '../repositories/hellos';
 
 export function getPlayerIds({ players }: GameRow): Pair<string> {
   return [players[0].id, players[1].id];
@@ -51,6 +53,8 @@ async function resolveChoices(context: ServiceContext, db: Transaction, game: Ga
     source: game.origin === 'rush' ? 'rush' : 'game',
   });
   if (conversationId && isMutualYes(state.choices)) {
+    const helloId = await findReplacedHelloId(db, game.id);
+    if (helloId) await moveHelloMessages(context, db, helloId, conversationId);
     const maxScore = state.rounds.length * MAX_ROUND_POINTS;
     await addSystemMessage(context, db, conversationId, { type: 'game_score', score: calculateScore(state), maxScore });
   }

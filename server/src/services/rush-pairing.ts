@@ -1,3 +1,79 @@
 import type { ServiceContext } from './context';
+import { createGame } from './game-creation';
+import type { Pair } from '../lib/pairs';
+import { getPairingEndTime, getSessionState } from '../lib/rush-sessions';
+import { runInTransaction } from '../repositories/database';
+import { canStartRushDate, findRushPartnerId, insertRushDate, listQueuedUserIds } from '../repositories/rush-dates';
+import {
+  listStartedSessions,
+  type RushSessionRow,
+  tryLockPairing,
+  updateAnnouncedState,
+} from '../repositories/rush-sessions';
+import { lockUsers } from '../repositories/users';
 
-export async function runRushSessions(_context: ServiceContext): Promise<void> {}
+// A partner is usually near the front, so a search sends the queue to the database a part at a time.
+const CANDIDATE_BATCH_SIZE = 200;
+
+async function findPartnerId(
+  context: ServiceContext,
+  sessionId: string,
+  userId: string,
+  queue: string[],
+): Promise<string | null> {
+  for (let offset = 0; offset < queue.length; offset += CANDIDATE_BATCH_SIZE) {
+    const candidateIds = queue.slice(offset, offset + CANDIDATE_BATCH_SIZE);
+    const partnerId = await findRushPartnerId(context.pool, { sessionId, userId, candidateIds }, context.clock.now());
+    if (partnerId) return partnerId;
+  }
+  return null;
+}
+
+/** Does nothing when a user has left the queue or blocked the other since the search. */
+async function startDate(context: ServiceContext, session: RushSessionRow, playerIds: Pair<string>): Promise<void> {
+  await runInTransaction(context.pool, async (db) => {
+    await lockUsers(db, playerIds);
+    if (!(await canStartRushDate(db, session.id, playerIds, context.clock.now()))) return;
+    const { dateSeconds } = session;
+    const gameId = await createGame(context, db, { playerIds, origin: 'rush', conversationId: null, dateSeconds });
+    await insertRushDate(db, session.id, playerIds, gameId);
+  });
+}
+
+/** A greedy scan: the user who has waited longest gets the compatible user who has waited longest. */
+async function pairQueuedUsers(context: ServiceContext, session: RushSessionRow): Promise<void> {
+  const queue = await listQueuedUserIds(context.pool, session.id);
+  const pairingEndTime = getPairingEndTime(session);
+  for (let userId = queue.shift(); userId && context.clock.now() <= pairingEndTime; userId = queue.shift()) {
+    const partnerId = await findPartnerId(context, session.id, userId, queue);
+    if (!partnerId) continue;
+    queue.splice(queue.indexOf(partnerId), 1);
+    await startDate(context, session, [userId, partnerId]);
+  }
+}
+
+async function announceStateChange(context: ServiceContext, session: RushSessionRow): Promise<void> {
+  const state = getSessionState(session, context.clock.now());
+  if (state === session.announcedState || !(await updateAnnouncedState(context.pool, session, state))) return;
+  context.emitter.emitToAll('rush:changed', {});
+  if (state !== 'open') return;
+  context.emitter.emitToAll('notification:created', {
+    category: 'rush',
+    title: 'Charades Rush is on',
+    body: 'Check in now for quick video dates.',
+    conversationId: null,
+  });
+}
+
+/** Announces the sessions that have opened or closed, and pairs the users who wait in the open ones. */
+export async function runRushSessions(context: ServiceContext): Promise<void> {
+  for (const session of await listStartedSessions(context.pool, context.clock.now())) {
+    await announceStateChange(context, session);
+    if (getSessionState(session, context.clock.now()) !== 'open') continue;
+    // This transaction only holds the lock, so that each date commits and starts as soon as it is paired.
+    // A process runs one such job at a time, so its second connection cannot exhaust the pool.
+    await runInTransaction(context.pool, async (db) => {
+      if (await tryLockPairing(db, session.id)) await pairQueuedUsers(context, session);
+    });
+  }
+}

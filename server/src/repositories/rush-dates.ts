@@ -1,0 +1,64 @@
+import { executeStatement, type Queryable, queryOneRow, queryOptionalRow, queryRows } from './database';
+import type { Pair } from '../lib/pairs';
+
+/** Lists the users who can be paired now, from the front of the queue. */
+export async function listQueuedUserIds(db: Queryable, sessionId: string): Promise<string[]> {
+  const rows = await queryRows<{ userId: string }>(
+    db,
+    'SELECT user_id AS "userId" FROM rush_queue WHERE session_id = $1 ORDER BY queue_position',
+    [sessionId],
+  );
+  return rows.map(({ userId }) => userId);
+}
+
+/** Returns the first of `candidateIds` who can date `userId`. The costly check runs only where the preferences fit. */
+export async function findRushPartnerId(
+  db: Queryable,
+  { sessionId, userId, candidateIds }: { sessionId: string; userId: string; candidateIds: string[] },
+  now: Date,
+): Promise<string | null> {
+  const row = await queryOptionalRow<{ id: string }>(
+    db,
+    `SELECT id FROM unnest($3::uuid[]) WITH ORDINALITY AS queue (id, queue_index)
+     WHERE (SELECT fits_preferences(viewer, candidate, $4) AND can_rush_date($1, $2, queue.id, $4)
+            FROM discovery_viewers AS viewer, profiles AS candidate
+            WHERE viewer.user_id = $2 AND candidate.user_id = queue.id)
+     ORDER BY queue_index
+     LIMIT 1`,
+    [sessionId, userId, candidateIds, now],
+  );
+  return row?.id ?? null;
+}
+
+export async function canStartRushDate(
+  db: Queryable,
+  sessionId: string,
+  userIds: Pair<string>,
+  now: Date,
+): Promise<boolean> {
+  const row = await queryOneRow<{ canStart: boolean }>(
+    db,
+    `SELECT count(*) = 2 AND can_rush_date($1, $2, $3, $4) AS "canStart"
+     FROM rush_queue
+     WHERE session_id = $1 AND user_id IN ($2, $3)`,
+    [sessionId, ...userIds, now],
+  );
+  return row.canStart;
+}
+
+/** Records the date, and takes both users out of the queue. */
+export async function insertRushDate(
+  db: Queryable,
+  sessionId: string,
+  userIds: Pair<string>,
+  gameId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    `WITH paired AS (
+       UPDATE rush_check_ins SET state = 'paired', game_id = $4 WHERE session_id = $1 AND user_id IN ($2, $3)
+     )
+     INSERT INTO rush_dates (session_id, user_a, user_b, game_id) VALUES ($1, $2, $3, $4)`,
+    [sessionId, ...userIds.toSorted(), gameId],
+  );
+}
