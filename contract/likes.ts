@@ -17,5 +17,6 @@ export const likeAllowanceSchema = z.object({
   remainingCount: z.int().nullable(),
   /** The next midnight in the user's time zone. */
   resetsAt: timestampSchema,
+  serverTime: timestampSchema,
 });
 export type LikeAllowance = z.infer<typeof likeAllowanceSchema>;

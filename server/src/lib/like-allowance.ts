@@ -15,5 +15,6 @@ export function calculateLikeAllowance({ timeZone, hasGold, likeCount }: LikeUsa
   return {
     remainingCount: hasGold ? null : FREE_LIKES_PER_DAY - likeCount,
     resetsAt: new Date(nextMidnight.getTime()).toISOString(),
+    serverTime: now.toISOString(),
   };
 }

@@ -1,6 +1,6 @@
 import type { LikeKind } from '@charmade/contract/likes';
 
-import { executeStatement, type Queryable, queryOneRow } from './database';
+import { executeStatement, type Queryable, queryOneRow, queryOptionalRow } from './database';
 import type { LikeUsage } from '../lib/like-allowance';
 
 interface PairLikes {
@@ -8,11 +8,15 @@ interface PairLikes {
   receivedKind: LikeKind | null;
 }
 
-export function getPairLikes(db: Queryable, userId: string, otherUserId: string): Promise<PairLikes> {
-  return queryOneRow<PairLikes>(
+/** Returns null unless both users are active, neither hides the other, and `otherUserId` has a profile. */
+export function findPairLikes(db: Queryable, userId: string, otherUserId: string): Promise<PairLikes | null> {
+  return queryOptionalRow<PairLikes>(
     db,
     `SELECT (SELECT kind FROM likes WHERE from_id = $1 AND to_id = $2) AS "sentKind",
-            (SELECT kind FROM likes WHERE from_id = $2 AND to_id = $1) AS "receivedKind"`,
+            (SELECT kind FROM likes WHERE from_id = $2 AND to_id = $1) AS "receivedKind"
+     FROM list_visible_users($1) AS other_user
+     JOIN profiles ON profiles.user_id = other_user.id
+     WHERE other_user.id = $2 AND EXISTS (SELECT FROM users WHERE id = $1 AND status = 'active')`,
     [userId, otherUserId],
   );
 }

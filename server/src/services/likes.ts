@@ -9,14 +9,13 @@ import { runInTransaction, type Transaction } from '../repositories/database';
 import {
   deleteAllPasses,
   deletePass,
+  findPairLikes,
   getLikeUsage,
-  getPairLikes,
   saveLikeCount,
   upsertLike,
 } from '../repositories/likes';
 import { findPairMatch } from '../repositories/matches';
 import { lockUsers } from '../repositories/users';
-import { canSeeEachOther } from '../repositories/visibility';
 
 function emitSparksChanged(context: ServiceContext, userId: string): void {
   context.emitter.emitToUser(userId, 'sparks:changed', {});
@@ -46,9 +45,10 @@ export async function sendLike(
 
   return runInTransaction(context.pool, async (db) => {
     await lockUsers(db, userIds);
-    if (!(await canSeeEachOther(db, senderId, recipientId))) throw createProfileNotFoundError();
+    const pairLikes = await findPairLikes(db, senderId, recipientId);
+    if (!pairLikes) throw createProfileNotFoundError();
 
-    const { sentKind, receivedKind } = await getPairLikes(db, senderId, recipientId);
+    const { sentKind, receivedKind } = pairLikes;
     if (sentKind === 'like' && receivedKind === 'like') return { match: await findPairMatch(db, userIds) };
     if (sentKind === kind) return { match: null };
 
