@@ -9,7 +9,7 @@ export function formatLocation({ cityName, distanceKm }: Pick<Candidate, 'cityNa
 }
 
 export function formatTileCaption(distanceKm: number, sharedInterestCount: number): string {
-  const distance = distanceKm === 0 ? 'In your city' : `${distanceKm} km`;
+  if (sharedInterestCount === 0) return distanceKm === 0 ? 'In your city' : `${distanceKm} km`;
   // No-break spaces make a narrow tile wrap before the count.
-  return sharedInterestCount === 0 ? distance : `${distance} · ${sharedInterestCount}\u00A0in\u00A0common`;
+  return `${distanceKm === 0 ? 'Nearby' : `${distanceKm} km`} · ${sharedInterestCount}\u00A0in\u00A0common`;
 }

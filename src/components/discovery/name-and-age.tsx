@@ -11,7 +11,7 @@ export default function NameAndAge({
 }: {
   displayName: string;
   age: number;
-  variant: 'headlineLarge' | 'titleMedium';
+  variant: 'headlineLarge' | 'headlineSmall' | 'titleMedium';
 }): ReactNode {
   return (
     <View accessible style={styles.line}>

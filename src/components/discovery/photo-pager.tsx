@@ -8,7 +8,13 @@ import { usePhotoPrefetch } from '@/hooks/use-photo-prefetch';
 import { mediaColors, radii, spacing } from '@/theme/tokens';
 
 /** Fills its parent with one photo at a time. A tap on either side pages through them. */
-export default function PhotoPager({ photos }: { photos: Photo[] }): ReactNode {
+export default function PhotoPager({
+  photos,
+  isDisabled = false,
+}: {
+  photos: Photo[];
+  isDisabled?: boolean;
+}): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState(0);
   const photoIndex = Math.min(selectedIndex, photos.length - 1);
   const photo = photos[photoIndex];
@@ -21,6 +27,7 @@ export default function PhotoPager({ photos }: { photos: Photo[] }): ReactNode {
       <Pressable
         role="button"
         aria-label={label}
+        disabled={isDisabled}
         onPress={() => {
           setSelectedIndex(targetIndex);
           void selectionAsync();

@@ -1,12 +1,49 @@
-import type { ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 
+import LoadFallback from '@/components/discovery/load-fallback';
+import ProfileActions from '@/components/discovery/profile-actions';
+import ProfileDetails from '@/components/discovery/profile-details';
+import HelloRequestButton from '@/components/hellos/hello-request-button';
+import SafetySheet from '@/components/safety/safety-sheet';
+import RoundIconButton from '@/components/ui/round-icon-button';
 import SafeScreen from '@/components/ui/safe-screen';
 import ScreenHeader from '@/components/ui/screen-header';
+import { useUserProfile } from '@/hooks/use-candidates';
+import { useGoBack } from '@/hooks/use-go-back';
+import { isUnavailableError } from '@/lib/unavailable-error';
 
-export default function MemberProfileScreen(): ReactNode {
+export default function UserProfileScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const goBack = useGoBack();
+  const { data: profile, error, refetch } = useUserProfile(id);
+  const [isSafetySheetOpen, setIsSafetySheetOpen] = useState(false);
+
   return (
     <SafeScreen>
-      <ScreenHeader title="MemberProfile" />
+      <ScreenHeader hasBackButton>
+        {profile && (
+          <RoundIconButton icon="shield-outline" label="Block or report" onPress={() => setIsSafetySheetOpen(true)} />
+        )}
+      </ScreenHeader>
+      {profile && !isUnavailableError(error) ? (
+        <>
+          <ProfileDetails profile={profile}>
+            {!profile.conversationId && <HelloRequestButton userId={profile.id} />}
+          </ProfileDetails>
+          <ProfileActions profile={profile} />
+        </>
+      ) : (
+        <LoadFallback subject="profile" error={error} onRetry={refetch} />
+      )}
+      {profile && (
+        <SafetySheet
+          isVisible={isSafetySheetOpen}
+          target={profile}
+          onDismiss={() => setIsSafetySheetOpen(false)}
+          onContactEnded={goBack}
+        />
+      )}
     </SafeScreen>
   );
 }

@@ -1,0 +1,72 @@
+import type { Candidate } from '@charmade/contract/candidates';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import InterestTags from '@/components/discovery/interest-tags';
+import PhotoPager from '@/components/discovery/photo-pager';
+import AppIcon, { type IconName } from '@/components/ui/app-icon';
+import AppText from '@/components/ui/app-text';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { useSharedInterests } from '@/hooks/use-shared-interests';
+import { formatLocation, formatNameAndAge } from '@/lib/candidate-text';
+import { GENDER_LABELS } from '@/lib/gender-labels';
+import { radii, spacing } from '@/theme/tokens';
+
+// Leaves room for the name under the photo on the shortest screens.
+const PHOTO_HEIGHT_RATIO = 0.52;
+const MAX_LARGE_NAME_LENGTH = 16;
+
+/** The scrolling body of a full profile. `children` follows the interests. */
+export default function ProfileDetails({ profile, children }: { profile: Candidate; children: ReactNode }): ReactNode {
+  const { colors } = useAppTheme();
+  const { height } = useWindowDimensions();
+  const sharedInterestCount = useSharedInterests(profile.interests).length;
+
+  function renderFact(icon: IconName, text: string): ReactNode {
+    return (
+      <View style={styles.fact}>
+        <AppIcon name={icon} color={colors.onSurfaceVariant} size={18} />
+        <AppText color="onSurfaceVariant" style={styles.factText}>
+          {text}
+        </AppText>
+      </View>
+    );
+  }
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <View style={[styles.photos, { height: height * PHOTO_HEIGHT_RATIO }]}>
+        <PhotoPager photos={profile.photos} />
+      </View>
+      <View style={styles.section}>
+        <AppText
+          role="heading"
+          variant={profile.displayName.length > MAX_LARGE_NAME_LENGTH ? 'headlineSmall' : 'headlineLarge'}
+        >
+          {formatNameAndAge(profile)}
+        </AppText>
+        {renderFact('map-marker-outline', formatLocation(profile))}
+        {renderFact('account-outline', GENDER_LABELS[profile.gender])}
+      </View>
+      {profile.bio ? <AppText style={styles.section}>{profile.bio}</AppText> : null}
+      {profile.interests.length > 0 && (
+        <View style={[styles.section, styles.interests]}>
+          <AppText role="heading" variant="titleMedium">
+            {sharedInterestCount === 0 ? 'Interests' : `Interests · ${sharedInterestCount} in common`}
+          </AppText>
+          <InterestTags interests={profile.interests} />
+        </View>
+      )}
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  photos: { borderRadius: radii.card, overflow: 'hidden' },
+  section: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+  interests: { gap: spacing.sm },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  factText: { flex: 1 },
+});

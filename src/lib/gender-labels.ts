@@ -1,0 +1,3 @@
+import type { Gender } from '@charmade/contract/profiles';
+
+export const GENDER_LABELS: Record<Gender, string> = { woman: 'Woman', man: 'Man', nonbinary: 'Nonbinary' };
