@@ -314,9 +314,9 @@ blockquote {
   display: block;
   width: 100%;
   max-width: 12rem;
-  aspect-ratio: 4 / 5;
   border-radius: 12px;
   background: var(--surface-variant);
+  max-height: 20rem;
   object-fit: contain;
 }
 
@@ -326,6 +326,7 @@ blockquote {
   gap: 12px;
   & > div {
     display: grid;
+    align-content: space-between;
     gap: 8px;
   }
 

@@ -15,9 +15,13 @@ const ACCOUNT_STATUS_LABELS: Record<AccountStatus, string> = {
 
 const REPORT_STATE_LABELS: Record<ReportState, string> = { open: 'Open', actioned: 'Actioned', dismissed: 'Dismissed' };
 
-const ACCOUNT_ACTION_BUTTONS: Record<AccountAction, { label: string; message: string; isDestructive?: boolean }> = {
+const ACCOUNT_ACTION_BUTTONS: Record<
+  AccountAction,
+  { label: string; question?: string; message: string; isDestructive?: boolean }
+> = {
   suspend: {
     label: 'Suspend',
+    question: 'Suspend this member?',
     message:
       'They lose access until they are reinstated, and keep their matches. The open reports on this page become actioned.',
   },
@@ -28,11 +32,16 @@ const ACCOUNT_ACTION_BUTTONS: Record<AccountAction, { label: string; message: st
   },
   ban: {
     label: 'Ban',
+    question: 'Ban this member?',
     message:
       "They lose access, their matches end for good, and their address can't sign up again. The open reports on this page become actioned.",
     isDestructive: true,
   },
-  reinstate: { label: 'Reinstate', message: 'They can use Charmade again at once.' },
+  reinstate: {
+    label: 'Reinstate',
+    question: 'Reinstate this member?',
+    message: 'They can use Charmade again at once.',
+  },
   release_address: { label: 'Clear the address', message: 'The address of this deleted account can sign up again.' },
   erase_lock: {
     label: 'Erase mistaken lock',

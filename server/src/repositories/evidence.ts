@@ -1,5 +1,4 @@
 import { executeStatement, type Queryable, queryOptionalRow, queryRows } from './database';
-import { MESSAGE_COLUMNS, type MessageRow } from './messages';
 import type { UserRow } from './users';
 import type { ProfileEvidence } from '../lib/evidence';
 
@@ -55,24 +54,4 @@ export async function isPhotoOpenToModerators(db: Queryable, userId: string, pho
     [userId, photoId],
   );
   return rows.length > 0;
-}
-
-/** Lists the messages in order, or returns null unless the Hello's users are `reporterId` and `targetId`. */
-export async function findHelloMessages(
-  db: Queryable,
-  helloId: string,
-  reporterId: string,
-  targetId: string,
-): Promise<MessageRow[] | null> {
-  const row = await queryOptionalRow<{ messages: MessageRow[] }>(
-    db,
-    `SELECT ARRAY(
-              SELECT to_json(message)
-              FROM (SELECT ${MESSAGE_COLUMNS} FROM messages WHERE hello_id = $1) AS message
-              ORDER BY sequence) AS messages
-     FROM hellos
-     WHERE id = $1 AND (user_a, user_b) IN (($2, $3), ($3, $2))`,
-    [helloId, reporterId, targetId],
-  );
-  return row?.messages ?? null;
 }

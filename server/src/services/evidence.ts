@@ -5,11 +5,15 @@ import { ApiError } from '../lib/api-error';
 import type { Evidence, GuessEvidence, MessageEvidence, PhotoCopy } from '../lib/evidence';
 import { findConversationAccess } from '../repositories/conversations';
 import type { Queryable } from '../repositories/database';
-import { findHelloMessages, findModeratedUser } from '../repositories/evidence';
+import { findModeratedUser } from '../repositories/evidence';
 import { findGame, listGameGuesses } from '../repositories/games';
+import { listHelloMessageRows } from '../repositories/hello-messages';
+import { findHelloRow, findReplacedHelloId } from '../repositories/hellos';
 import { listMessagesAround, type MessageRow } from '../repositories/messages';
 
 const MESSAGE_RADIUS = 30;
+// More than the rate limit allows in one Hello, so a flood cannot push a message out of the evidence.
+const MAX_HELLO_MESSAGE_COUNT = 2_000;
 
 /** The same for an unknown id and for something that the reporter and the target did not share. */
 function throwSubjectNotFound(): never {
@@ -25,6 +29,17 @@ async function findChatMessages(
   const conversation = await findConversationAccess(db, reporterId, conversationId);
   if (conversation?.partnerId !== targetId) return null;
   return listMessagesAround(db, conversationId, messageId ?? null, MESSAGE_RADIUS);
+}
+
+async function findHelloMessages(
+  db: Queryable,
+  helloId: string,
+  reporterId: string,
+  targetId: string,
+): Promise<MessageRow[] | null> {
+  const hello = await findHelloRow(db, helloId);
+  if (!hello?.userIds.every((id) => id === reporterId || id === targetId)) return null;
+  return (await listHelloMessageRows(db, helloId, null, MAX_HELLO_MESSAGE_COUNT)).reverse();
 }
 
 async function findGameGuesses(
@@ -54,7 +69,9 @@ function toMessageEvidence(rows: MessageRow[], { targetId, messageId }: ReportRe
 
 /** Reads the target's profile and all that `request` attaches. The photo ids in the result are the originals'. */
 export async function collectEvidence(db: Queryable, reporterId: string, request: ReportRequest): Promise<Evidence> {
-  const { targetId, conversationId, helloId, gameId, messageId } = request;
+  const { targetId, conversationId, gameId, messageId } = request;
+  // A Hello that became a game has no screen left from which to report it.
+  const helloId = request.helloId ?? (gameId && (await findReplacedHelloId(db, gameId)));
   const { profile } = (await findModeratedUser(db, targetId)) ?? throwSubjectNotFound();
   const evidence: Evidence = { profile, chatMessages: null, helloMessages: null, guesses: null };
 

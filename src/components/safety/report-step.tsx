@@ -34,7 +34,8 @@ export default function ReportStep({
 }): ReactNode {
   const reason = useController({ control, name: 'reason' });
   const text = useController({ control, name: 'text' });
-  const textLength = countCodePoints(text.field.value?.trim() ?? '');
+  const textError = text.fieldState.error;
+  const lengthHint = `${countCodePoints(text.field.value?.trim() ?? '')} / ${MAX_REPORT_TEXT_LENGTH}`;
 
   return (
     <>
@@ -59,8 +60,8 @@ export default function ReportStep({
         multiline
         value={text.field.value}
         onChangeText={text.field.onChange}
-        hint={`${textLength} / ${MAX_REPORT_TEXT_LENGTH}`}
-        errorMessage={text.fieldState.error?.message}
+        hint={lengthHint}
+        errorMessage={textError && `${textError.message} (${lengthHint})`}
         style={styles.note}
       />
       <ErrorText message={error && getErrorMessage(error)} />

@@ -37,7 +37,7 @@ export default function SafetyMenu({
         <ActionRow
           icon="cancel"
           title="Block"
-          description="Hide from each other everywhere."
+          description="Stop seeing each other."
           hasChevron
           onPress={() => onSelect('block')}
         />

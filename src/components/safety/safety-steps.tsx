@@ -97,17 +97,18 @@ export default function SafetySteps({
           icon="flag-remove-outline"
           title="Discard this report?"
           message="It hasn't been sent, and what you wrote will be lost."
-          confirmLabel="Keep writing"
-          cancelLabel="Discard"
-          onConfirm={() => setStep('report')}
-          onCancel={onDismiss}
+          confirmLabel="Discard"
+          cancelLabel="Keep writing"
+          isDestructive
+          onConfirm={onDismiss}
+          onCancel={() => setStep('report')}
         />
       )}
       {step === 'reported' && (
         <ConfirmPrompt
           icon="shield-check-outline"
-          title="Thanks for telling us"
-          message={`A moderator will look into it. Do you want to block ${name} too? They won't be told.`}
+          title="Report sent"
+          message={`Thank you. A moderator will look into it. Do you want to block ${name} too? They won't be told.`}
           cancelLabel="Not now"
           {...blockPromptProps}
         />

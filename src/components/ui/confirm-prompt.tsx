@@ -7,6 +7,9 @@ import IconBadge from '@/components/ui/icon-badge';
 import PillButton from '@/components/ui/pill-button';
 import { getErrorMessage, hasErrorCode } from '@/lib/request-error';
 
+// A longer title, such as one with a long name, would break inside a word on a small phone.
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 /** A question and its two buttons, as the content of a `BottomSheet`. */
 export default function ConfirmPrompt({
   icon,
@@ -35,7 +38,7 @@ export default function ConfirmPrompt({
   return (
     <>
       <IconBadge icon={icon} />
-      <AppText role="heading" variant="headlineLarge">
+      <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'headlineSmall' : 'headlineLarge'}>
         {title}
       </AppText>
       <AppText color="onSurfaceVariant">{message}</AppText>
