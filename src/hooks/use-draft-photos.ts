@@ -23,6 +23,11 @@ export function isUploading({ id, errorMessage }: DraftPhoto): boolean {
   return !id && !errorMessage;
 }
 
+function formatUploadFailure(photos: DraftPhoto[]): string | undefined {
+  const photo = photos.find(({ errorMessage }) => errorMessage);
+  return photo && `Photo ${photos.indexOf(photo) + 1} didn't upload. ${photo.errorMessage}`;
+}
+
 /** Edits the photos of the surrounding form. Each picked photo starts to upload at once. */
 export function useDraftPhotos(): DraftPhotos {
   const { api } = useAppServices();
@@ -50,7 +55,7 @@ export function useDraftPhotos(): DraftPhotos {
 
   return {
     photos,
-    errorMessage: errorMessage ?? photos.find((photo) => photo.errorMessage)?.errorMessage,
+    errorMessage: errorMessage ?? formatUploadFailure(photos),
     async addPhotos() {
       const localPhotos = await pickPhotos(MAX_PHOTO_COUNT - photos.length).catch(() => {
         setError('photos', { message: createUnreadablePhotoError().message });

@@ -5,7 +5,7 @@ import { type Gender, genderSchema } from '@charmade/contract/profiles';
 export const PLURAL_GENDER_LABELS: Record<Gender, string> = {
   woman: 'Women',
   man: 'Men',
-  nonbinary: 'Nonbinary people',
+  nonbinary: 'Nonbinary',
 };
 
 export function formatCityArea({ region, country }: City): string {

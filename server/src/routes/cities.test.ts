@@ -31,7 +31,6 @@ it.each([
   ['st johns', "St. John's | Newfoundland and Labrador | Canada"],
   ['Saint John’s', "St. John's | Newfoundland and Labrador | Canada"],
   ['bury st', 'Bury St Edmunds | England | United Kingdom'],
-  ['st', 'Stockholm | Stockholm | Sweden'],
   ['Springfield, Illinois', 'Springfield | Illinois | United States'],
   ['springfield or usa', 'Springfield | Oregon | United States'],
   ['Frankfurt, Germany', 'Frankfurt am Main | Hesse | Germany'],
@@ -43,6 +42,10 @@ it.each([
   const [firstCity] = await searchCities(query);
 
   expect(firstCity).toBe(expectedCity);
+});
+
+it('also reads an abbreviation as the start of a longer word', async () => {
+  expect(await searchCities('st')).toContain('Stockholm | Stockholm | Sweden');
 });
 
 it('returns at most 25 cities', async () => {

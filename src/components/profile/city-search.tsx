@@ -42,7 +42,7 @@ export default function CitySearch({
       />
       {hasQuery && <CityResults query={query} onSelect={selectCity} />}
       <AppText variant="bodySmall" color="onSurfaceVariant">
-        Place names from GeoNames (geonames.org), CC BY 4.0
+        Place names from GeoNames.org (CC BY 4.0)
       </AppText>
     </>
   );

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { AccessibilityInfo, BackHandler, StyleSheet, View } from 'react-native';
 
+import AccountMenuButton from '@/components/accounts/account-menu-button';
 import { SETUP_STEPS } from '@/components/profile/setup-steps';
 import StepProgress from '@/components/profile/step-progress';
 import AppText from '@/components/ui/app-text';
@@ -52,6 +53,7 @@ export default function ProfileSetupForm(): ReactNode {
               <RoundIconButton icon="arrow-left" label="Back" onPress={() => openStep(stepIndex - 1)} />
             )}
             <StepProgress stepIndex={stepIndex} stepCount={SETUP_STEPS.length} />
+            <AccountMenuButton />
           </View>
         }
         footer={
