@@ -7,7 +7,7 @@ import type { SocketClient } from '@/repositories/socket-client';
 export type GameCommandName = Exclude<keyof typeof gameClientEvents, 'game:heartbeat'>;
 
 export function getGame(api: ApiClient, gameId: string): Promise<GameSnapshot> {
-  return api.sendRequest('GET', `/games/${encodeURIComponent(gameId)}`, gameSnapshotSchema);
+  return api.sendRequest('GET', `/games/${gameId}`, gameSnapshotSchema);
 }
 
 export async function sendGameCommand<Name extends GameCommandName>(

@@ -12,7 +12,7 @@ const CAPTURE_CONSTRAINTS: Record<TrackKind, CaptureConstraints> = {
 };
 
 interface DeviceCaptureOptions {
-  primitives: WebRtcPrimitives;
+  primitives: Pick<WebRtcPrimitives, 'getUserMedia' | 'releaseStream'>;
   kind: TrackKind;
   /** Resolves once no sender or view uses the previous stream. */
   onStreamChange(stream: RtcStream | null): Promise<void>;

@@ -64,7 +64,8 @@ export class PeerLink {
 
   close(): void {
     this.isClosed = true;
-    this.connection.close();
+    // On Android, a native call that is still running would complete on a disposed connection.
+    void this.queueTail.then(() => this.connection.close());
   }
 
   private enqueueStep(runStep: () => Promise<void>): void {
@@ -72,7 +73,7 @@ export class PeerLink {
   }
 
   private reportError(): void {
-    if (!this.isClosed) this.options.onNegotiationError();
+    if (!this.isClosed && this.connection.connectionState !== 'connected') this.options.onNegotiationError();
   }
 
   private findTransceiver(kind: TrackKind): RtcTransceiver | undefined {

@@ -59,7 +59,7 @@ export default function AbandonedScreen({
     >
       <View style={styles.summary}>
         <IconBadge icon={icon} size={80} />
-        <AppText role="heading" variant="headlineMedium" isCentered>
+        <AppText role="heading" variant="headlineSmall" isCentered>
           {title}
         </AppText>
         <AppText color="onSurfaceVariant" isCentered>

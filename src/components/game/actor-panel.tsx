@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import BottomPanel from '@/components/game/bottom-panel';
 import ClueText from '@/components/game/clue-text';
+import DelayedButton from '@/components/game/delayed-button';
 import DeviceToggle from '@/components/game/device-toggle';
 import AppText from '@/components/ui/app-text';
 import PillButton from '@/components/ui/pill-button';
@@ -45,7 +46,7 @@ export default function ActorPanel({ game }: { game: GameSnapshot }): ReactNode 
       <DeviceToggle device="camera" />
       <DeviceToggle device="mic" />
       <View style={styles.fill} />
-      <PillButton
+      <DelayedButton
         label="Give up"
         variant="text"
         isLoading={giveUpCommand.isPending}

@@ -1,8 +1,8 @@
 import type { GameSnapshot } from '@charmade/contract/games';
-import { choiceSchema } from '@charmade/contract/private-choices';
 import type { ReactNode } from 'react';
 
 import ChoiceCountdown from '@/components/game/choice-countdown';
+import DelayedButton from '@/components/game/delayed-button';
 import PillButton from '@/components/ui/pill-button';
 import { useGameCommand } from '@/hooks/use-game';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
@@ -13,6 +13,7 @@ const RUSH_LABELS = { yes: 'Interested', no: 'Not interested' };
 
 export default function ChoiceButtons({ game }: { game: GameSnapshot }): ReactNode {
   const { mutate: submitChoice, isPending, variables } = useGameCommand('game:submit-choice');
+  const pendingChoice = isPending ? variables.choice : null;
   const labels = game.origin === 'rush' ? RUSH_LABELS : GAME_LABELS;
   // A missing choice counts as no, so a stray press must not close the screen.
   useHardwareBack(() => showToast(`Choose ${labels.yes} or ${labels.no} first.`));
@@ -23,16 +24,19 @@ export default function ChoiceButtons({ game }: { game: GameSnapshot }): ReactNo
         text={"If you both say yes, you'll carry on in chat.\nYour choice is private."}
         endsAt={game.phaseEndsAt}
       />
-      {choiceSchema.options.map((choice) => (
-        <PillButton
-          key={choice}
-          label={labels[choice]}
-          variant={choice === 'yes' ? 'primary' : 'outlined'}
-          isLoading={isPending && variables.choice === choice}
-          isDisabled={isPending && variables.choice !== choice}
-          onPress={() => submitChoice({ gameId: game.gameId, choice })}
-        />
-      ))}
+      <PillButton
+        label={labels.yes}
+        isLoading={pendingChoice === 'yes'}
+        isDisabled={pendingChoice === 'no'}
+        onPress={() => submitChoice({ gameId: game.gameId, choice: 'yes' })}
+      />
+      <DelayedButton
+        label={labels.no}
+        variant="outlined"
+        isLoading={pendingChoice === 'no'}
+        isDisabled={pendingChoice === 'yes'}
+        onPress={() => submitChoice({ gameId: game.gameId, choice: 'no' })}
+      />
     </>
   );
 }

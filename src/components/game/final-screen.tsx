@@ -12,8 +12,11 @@ import UserAvatar from '@/components/ui/user-avatar';
 import { useAccount } from '@/hooks/use-account';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { getMaxScore, getScoreVerdict } from '@/lib/game-text';
 import { spacing } from '@/theme/tokens';
+
+const PHOTO_BORDER_WIDTH = 4;
 
 export default function FinalScreen({
   game,
@@ -27,6 +30,7 @@ export default function FinalScreen({
   const { partner, score } = game;
   const { colors } = useAppTheme();
   const ownPhotoUrl = useAccount().data?.profile?.photos[0]?.thumbnailUrl;
+  const photoSize = useIsNarrowScreen() ? 48 : 88;
   const maxScore = getMaxScore(game.roundCount);
   const isChoosing = game.phase === 'deciding' && !game.decision?.ownChoice;
   useAnnouncement(`You scored ${score} of ${maxScore} points together.`);
@@ -37,10 +41,10 @@ export default function FinalScreen({
       footer={isChoosing ? <ChoiceButtons game={game} /> : <ChoiceOutcome game={game} onExit={onExit} />}
     >
       <View style={styles.photos}>
-        <UserAvatar url={ownPhotoUrl} size={88} />
+        <UserAvatar url={ownPhotoUrl} size={photoSize} />
         <UserAvatar
           url={partner.thumbnailUrl}
-          size={96}
+          size={photoSize + 2 * PHOTO_BORDER_WIDTH}
           style={[styles.partnerPhoto, { borderColor: colors.background }]}
         />
       </View>
@@ -60,6 +64,6 @@ export default function FinalScreen({
 
 const styles = StyleSheet.create({
   photos: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  partnerPhoto: { marginLeft: -spacing.lg, borderWidth: spacing.xs },
+  partnerPhoto: { marginLeft: -spacing.lg, borderWidth: PHOTO_BORDER_WIDTH },
   total: { alignSelf: 'center' },
 });

@@ -8,20 +8,18 @@ import FinalScreen from '@/components/game/final-screen';
 import SafetySheet from '@/components/safety/safety-sheet';
 import AppText from '@/components/ui/app-text';
 import { useExitGame } from '@/hooks/use-exit-game';
-import { useGameCommand } from '@/hooks/use-game';
 import { useGameHeartbeat } from '@/hooks/use-game-heartbeat';
 import { useMarkLiveScreenEnded } from '@/hooks/use-is-live-screen-open';
+import { useLeaveGame } from '@/hooks/use-leave-game';
 import { isFinalPhase, isGameOver } from '@/lib/game-phases';
 
 /** Shows the screen of the game's phase. The safety sheet is mounted here, so a report outlives a phase change. */
 export default function GameFlow({ game }: { game: GameSnapshot }): ReactNode {
   const { gameId, phase, partner } = game;
-  const leaveCommand = useGameCommand('game:leave');
+  const { hasLeft, leaveGame } = useLeaveGame(game);
   const [isSafetySheetVisible, setIsSafetySheetVisible] = useState(false);
   const [isPartnerHidden, setIsPartnerHidden] = useState(false);
 
-  // Leaving ends the call at once, offline too. Ending a Rush date leads to the choice, unless the command fails.
-  const hasLeft = phase === 'talking' ? leaveCommand.isError : !leaveCommand.isIdle;
   const isAbandoned = !isFinalPhase(phase) && (hasLeft || phase === 'abandoned');
   const isInCall = !isFinalPhase(phase) && !isAbandoned;
   const isEnded = isAbandoned || isGameOver(phase);
@@ -45,7 +43,7 @@ export default function GameFlow({ game }: { game: GameSnapshot }): ReactNode {
           isPartnerHidden={isPartnerHidden}
           onShowPartner={() => setIsPartnerHidden(false)}
           onSafetyPress={openSafetySheet}
-          onLeave={() => leaveCommand.mutate({ gameId })}
+          onLeave={leaveGame}
         />
       )}
       {isFinalPhase(phase) && <FinalScreen game={game} onSafetyPress={openSafetySheet} onExit={exitGame} />}

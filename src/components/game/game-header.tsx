@@ -7,11 +7,12 @@ import SafetyButton from '@/components/game/safety-button';
 import ScoreBar from '@/components/game/score-bar';
 import AppText from '@/components/ui/app-text';
 import RoundIconButton from '@/components/ui/round-icon-button';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { formatProgress, getMaxScore, getPhaseTitle } from '@/lib/game-text';
 import { mediaColors, spacing } from '@/theme/tokens';
 
-// The header shares its row with three controls, and must leave room for the video.
-const MAX_FONT_SCALE = 1.2;
+// The titles share their row with three controls, and must leave room for the video.
+const TITLE_PROPS = { isCentered: true, numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.3 };
 
 export default function GameHeader({
   game,
@@ -22,16 +23,17 @@ export default function GameHeader({
   onLeavePress: () => void;
   onSafetyPress: () => void;
 }): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.header}>
       <View style={styles.row}>
         <RoundIconButton icon="close" label="Leave" variant="tonal" onPress={onLeavePress} />
         <SafetyButton onPress={onSafetyPress} />
         <View style={styles.titles}>
-          <AppText role="heading" variant="titleMedium" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText role="heading" variant="titleMedium" {...TITLE_PROPS}>
             {getPhaseTitle(game)}
           </AppText>
-          <AppText variant="bodyMedium" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.progress}>
+          <AppText variant={isNarrow ? 'bodySmall' : 'bodyMedium'} {...TITLE_PROPS} style={styles.progress}>
             {formatProgress(game)}
           </AppText>
         </View>
@@ -43,7 +45,7 @@ export default function GameHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  header: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   titles: { flex: 1 },
   progress: { color: mediaColors.secondaryText },

@@ -36,6 +36,7 @@ export default function GuessBar({ gameId, roundNumber }: { gameId: string; roun
         onChangeText={setDraft}
         onSubmitEditing={submitGuess}
         submitBehavior="submit"
+        // The older name of `submitBehavior`, and the only one that react-native-web reads.
         blurOnSubmit={false}
         enterKeyHint="send"
         autoFocus

@@ -40,21 +40,28 @@ export default function LiveGame({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isActing = phase === 'acting' && role === 'actor';
+  const shouldInviteToTalk = (phase === 'result' || phase === 'talking') && !isPartnerHidden;
   useAnnouncement(getPhaseAnnouncement(game));
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.fill, { backgroundColor: colors.background }]}
+      style={[styles.fill, { backgroundColor: colors.surfaceVariant }]}
     >
       <View style={[styles.fill, { paddingTop: insets.top }]}>
         {!isPartnerHidden && <PartnerVideo displayName={partner.displayName} />}
         <MediaScrim edge="top" style={{ height: insets.top + HEADER_SCRIM_HEIGHT }} />
         <GameHeader game={game} onLeavePress={onLeavePress} onSafetyPress={onSafetyPress} />
         <View style={styles.stage}>
-          <PartnerStatus partner={partner} connection={connection} isHidden={isPartnerHidden} onShow={onShowPartner} />
-          {!isActing && <StageToggles shouldInviteToTalk={phase === 'result' || phase === 'talking'} />}
+          <PartnerStatus
+            partner={partner}
+            connection={connection}
+            isHidden={isPartnerHidden}
+            isBelowToggles={shouldInviteToTalk}
+            onShow={onShowPartner}
+          />
+          {!isActing && <StageToggles shouldInviteToTalk={shouldInviteToTalk} />}
           <SelfTile size={phase === 'acting' ? role : 'default'} />
           {phase === 'acting' && <GuessFeed game={game} />}
         </View>
@@ -66,5 +73,5 @@ export default function LiveGame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  stage: { flex: 1, marginHorizontal: spacing.lg, marginVertical: spacing.md },
+  stage: { flex: 1, margin: spacing.md },
 });

@@ -8,6 +8,7 @@ import AppText from '@/components/ui/app-text';
 import PillButton from '@/components/ui/pill-button';
 import UserAvatar from '@/components/ui/user-avatar';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppTheme } from '@/hooks/use-app-theme';
 import { useCall } from '@/hooks/use-call';
 import type { GameConnection } from '@/hooks/use-game-heartbeat';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
@@ -26,13 +27,17 @@ export default function PartnerStatus({
   partner,
   connection,
   isHidden,
+  isBelowToggles,
   onShow,
 }: {
   partner: UserSummary;
   connection: GameConnection;
   isHidden: boolean;
+  /** Leaves room for the hint beside the microphone toggle. */
+  isBelowToggles: boolean;
   onShow: () => void;
 }): ReactNode {
+  const { colors } = useAppTheme();
   const { room } = useCall();
   const { connectionStatus, isPartnerCameraEnabled, isPartnerMicEnabled } = useStore(room.store);
   const [hasRoomForPhoto, setHasRoomForPhoto] = useState(false);
@@ -53,9 +58,15 @@ export default function PartnerStatus({
   return (
     <View
       onLayout={({ nativeEvent }) => setHasRoomForPhoto(nativeEvent.layout.height >= MIN_HEIGHT_FOR_PHOTO)}
-      style={[StyleSheet.absoluteFill, styles.status]}
+      style={[StyleSheet.absoluteFill, styles.status, isBelowToggles && styles.belowToggles]}
     >
-      {placeholder && hasRoomForPhoto && <UserAvatar url={isHidden ? null : partner.thumbnailUrl} size={104} />}
+      {placeholder && hasRoomForPhoto && (
+        <UserAvatar
+          url={isHidden ? null : partner.thumbnailUrl}
+          size={104}
+          style={{ backgroundColor: colors.surface }}
+        />
+      )}
       {isReconnecting && <OverlayChip text={RECONNECTING_TEXT} tone="accent" isBusy />}
       {placeholder && !isReconnecting && (
         <AppText color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.3}>
@@ -74,4 +85,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: MIN_TOUCH_SIZE + spacing.md,
   },
+  belowToggles: { paddingTop: 2 * MIN_TOUCH_SIZE + spacing.sm },
 });

@@ -25,7 +25,7 @@ export default function PhaseControls({
   if (phase === 'acting') return <GuessBar key={roundNumber} gameId={gameId} roundNumber={roundNumber} />;
   return (
     <BottomPanel>
-      <AppText variant="headlineMedium" isCentered>
+      <AppText variant="headlineSmall" isCentered>
         {`${partner.displayName}'s turn to act`}
       </AppText>
       <AppText color="onSurfaceVariant" isCentered>

@@ -13,6 +13,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useGameCommand } from '@/hooks/use-game';
 import type { GameConnection } from '@/hooks/use-game-heartbeat';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { radii, spacing } from '@/theme/tokens';
 
 function listRules(roundCount: number): { icon: IconName; text: string }[] {
@@ -42,6 +43,7 @@ export default function PreCall({
 }): ReactNode {
   const { gameId, partner, hasJoined } = game;
   const { colors } = useAppTheme();
+  const isNarrow = useIsNarrowScreen();
   const joinCommand = useGameCommand('game:join');
   const status = getJoinStatus(game, connection);
   const statusColor = game.hasPartnerJoined && connection === 'connected' ? 'success' : 'onSurfaceVariant';
@@ -52,12 +54,24 @@ export default function PreCall({
       <View style={styles.header}>
         <RoundIconButton icon="close" label="Leave" variant="tonal" onPress={onLeavePress} />
         <View style={styles.fill}>
-          <AppText role="heading" variant="titleLarge" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <AppText
+            role="heading"
+            variant={isNarrow ? 'titleMedium' : 'titleLarge'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             Charades with {partner.displayName}
           </AppText>
           <View style={styles.status}>
             <View style={[styles.statusDot, { backgroundColor: colors[statusColor] }]} />
-            <AppText variant="bodyMedium" color={statusColor} maxFontSizeMultiplier={1.3} style={styles.fill}>
+            <AppText
+              variant="bodyMedium"
+              color={statusColor}
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              maxFontSizeMultiplier={1.3}
+              style={styles.fill}
+            >
               {status}
             </AppText>
           </View>
@@ -72,7 +86,9 @@ export default function PreCall({
         {listRules(game.roundCount).map(({ icon, text }) => (
           <View key={icon} style={styles.rule}>
             <AppIcon name={icon} color={colors.secondary} />
-            <AppText style={styles.fill}>{text}</AppText>
+            <AppText variant={isNarrow ? 'bodyMedium' : 'bodyLarge'} style={styles.fill}>
+              {text}
+            </AppText>
           </View>
         ))}
       </ScrollView>

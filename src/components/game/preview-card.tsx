@@ -57,7 +57,7 @@ export default function PreviewCard({ hasJoined, caption }: { hasJoined: boolean
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, alignItems: 'center', padding: spacing.lg, borderRadius: radii.card, overflow: 'hidden' },
-  scrim: { height: 160 },
+  scrim: { height: 140 },
   placeholder: {
     flexGrow: 1,
     minHeight: CONTROL_HEIGHT,

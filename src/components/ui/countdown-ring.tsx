@@ -1,9 +1,11 @@
+import { secondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { formatCountdown } from '@/lib/hellos';
 import type { ColorRole } from '@/theme/colors';
 
 const SIZE = 52;
@@ -23,6 +25,7 @@ export default function CountdownRing({
 }): ReactNode {
   const { colors } = useAppTheme();
   const arcLength = (CIRCUMFERENCE * remainingSeconds) / totalSeconds;
+  const hasMinutes = remainingSeconds > secondsInMinute;
   return (
     <View accessible role="timer" aria-label={`Seconds left: ${remainingSeconds}`} style={styles.ring}>
       <View style={styles.circles}>
@@ -31,8 +34,8 @@ export default function CountdownRing({
           <Circle {...CIRCLE_PROPS} fill="none" stroke={colors[color]} strokeDasharray={[arcLength, CIRCUMFERENCE]} />
         </Svg>
       </View>
-      <AppText variant="titleLarge" maxFontSizeMultiplier={1.2}>
-        {remainingSeconds}
+      <AppText variant={hasMinutes ? 'titleSmall' : 'titleLarge'} maxFontSizeMultiplier={1.2}>
+        {hasMinutes ? formatCountdown(remainingSeconds) : remainingSeconds}
       </AppText>
     </View>
   );
