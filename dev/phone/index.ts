@@ -11,6 +11,7 @@ import appConfig from '../../app.json';
 import { createFakeBilling } from '../../test/fakes/fake-billing';
 import { FakePushGateway } from '../fakes/fake-push-gateway';
 import { fakeVideo } from '../fakes/fake-video';
+import { redirectPhotoUrls } from '../photo-origin';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set. Start this entry point with `npm run dev`.');
@@ -21,7 +22,7 @@ function loadPhoneVideo(): VideoPlatform {
 }
 
 registerApp({
-  transport: createServerTransport(apiUrl, appConfig.expo.version),
+  transport: redirectPhotoUrls(createServerTransport(apiUrl, appConfig.expo.version), apiUrl),
   secureStorage: phoneSecureStorage,
   cacheStorage: AsyncStorage,
   openSettings: () => Linking.openSettings(),

@@ -33,6 +33,17 @@ describe('a route that declares no access level', () => {
   });
 });
 
+describe('a request without a body', () => {
+  it.each(['application/json', 'application/x-www-form-urlencoded'])('may name the content type %s', async (type) => {
+    const user = await createTestUser(server);
+    const headers = { authorization: `Bearer ${await user.createAccessToken()}`, 'content-type': type };
+
+    const response = await fetch(`${server.url}/v1/me`, { method: 'DELETE', headers });
+
+    expect(response.status).toBe(200);
+  });
+});
+
 describe('the error format', () => {
   it('covers an unknown route', async () => {
     const reply = await sendRequest(server, 'GET', '/unknown');

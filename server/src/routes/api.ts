@@ -44,5 +44,9 @@ const RESOURCE_ROUTES = [
 ];
 
 export const apiRoutes: RoutePlugin = async (app, { context }) => {
+  // Many HTTP clients name a content type even when they send no body, which Fastify would refuse.
+  app.addHook('onRequest', async ({ headers }) => {
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+  });
   for (const routes of RESOURCE_ROUTES) await app.register(routes, { context });
 };
