@@ -20,6 +20,7 @@ CREATE INDEX games_due_at ON games (due_at) WHERE due_at IS NOT NULL;
 CREATE INDEX games_player_a ON games (player_a);
 CREATE INDEX games_player_b ON games (player_b);
 CREATE INDEX games_conversation_id ON games (conversation_id);
+CREATE INDEX games_created_at ON games (created_at);
 
 CREATE TABLE game_guesses (
   game_id uuid NOT NULL REFERENCES games ON DELETE CASCADE,
@@ -29,7 +30,6 @@ CREATE TABLE game_guesses (
   received_at timestamptz NOT NULL,
   PRIMARY KEY (game_id, round_number, guess_number)
 );
-CREATE INDEX game_guesses_received_at ON game_guesses (received_at);
 
 CREATE TABLE seen_clues (
   user_id uuid NOT NULL REFERENCES users,
@@ -51,3 +51,4 @@ CREATE TABLE active_participants (
   last_heartbeat_at timestamptz,
   CHECK (num_nonnulls(game_id, hello_id) = 1)
 ) WITH (fillfactor = 50);
+CREATE INDEX active_participants_game_id ON active_participants (game_id);

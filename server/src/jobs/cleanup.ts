@@ -1,7 +1,7 @@
 import type { Job } from './scheduler';
 import { eraseExpiredAgeLocks } from '../services/age-lock-expiry';
 import { deleteOldEvidence } from '../services/evidence-cleanup';
-import { deleteOldGuesses } from '../services/guess-cleanup';
+import { deleteOldGames, deleteOldRushSessions } from '../services/game-cleanup';
 import { deleteOldHellosAndInvites } from '../services/hello-cleanup';
 import { deleteUnusedPhotos } from '../services/photo-cleanup';
 import { deleteExpiredCredentials } from '../services/session-cleanup';
@@ -11,8 +11,9 @@ const CLEANUP_INTERVAL_MS = 5 * 60 * 1000;
 export const cleanupJobs: Job[] = [
   deleteExpiredCredentials,
   deleteOldEvidence,
-  deleteOldGuesses,
+  deleteOldGames,
   deleteOldHellosAndInvites,
+  deleteOldRushSessions,
   deleteUnusedPhotos,
   eraseExpiredAgeLocks,
 ].map((run) => ({ run, intervalMs: CLEANUP_INTERVAL_MS }));

@@ -43,8 +43,7 @@ const SELECT_GAMES = `
            json_build_object('id', player_a, 'displayName', profile_a.display_name, 'photoId', profile_a.photo_ids[1]),
            json_build_object('id', player_b, 'displayName', profile_b.display_name, 'photoId', profile_b.photo_ids[1])
          ) AS players,
-         (SELECT min(last_heartbeat_at) FROM active_participants
-          WHERE user_id = ANY(ARRAY[player_a, player_b]) AND game_id = games.id) AS "oldestHeartbeatAt"
+         (SELECT min(last_heartbeat_at) FROM active_participants WHERE game_id = games.id) AS "oldestHeartbeatAt"
   FROM games
   LEFT JOIN profiles AS profile_a ON profile_a.user_id = player_a
   LEFT JOIN profiles AS profile_b ON profile_b.user_id = player_b`;
@@ -129,6 +128,6 @@ export function listGameGuesses(db: Queryable, gameId: string): Promise<GameGues
   );
 }
 
-export async function deleteGuessesBefore(db: Queryable, cutoff: Date): Promise<void> {
-  await executeStatement(db, 'DELETE FROM game_guesses WHERE received_at < $1', [cutoff]);
+export async function deleteGamesBefore(db: Queryable, cutoff: Date): Promise<void> {
+  await executeStatement(db, 'DELETE FROM games WHERE created_at < $1', [cutoff]);
 }

@@ -1,11 +1,18 @@
 import { subDays } from 'date-fns';
 
 import type { ServiceContext } from './context';
-import { deleteGuessesBefore } from '../repositories/games';
+import { deleteGamesBefore } from '../repositories/games';
+import { deleteSessionsEndedBefore } from '../repositories/rush-sessions';
 
-// Guesses are kept only so that a report can copy them.
-const GUESS_RETENTION_DAYS = 7;
+// An ended game is kept only so that it can be reported.
+const RETENTION_DAYS = 14;
 
-export async function deleteOldGuesses(context: ServiceContext): Promise<void> {
-  await deleteGuessesBefore(context.pool, subDays(context.clock.now(), GUESS_RETENTION_DAYS));
+/** Deletes the games with their guesses and choices. */
+export async function deleteOldGames(context: ServiceContext): Promise<void> {
+  await deleteGamesBefore(context.pool, subDays(context.clock.now(), RETENTION_DAYS));
+}
+
+/** Deletes the sessions with their check-ins. */
+export async function deleteOldRushSessions(context: ServiceContext): Promise<void> {
+  await deleteSessionsEndedBefore(context.pool, subDays(context.clock.now(), RETENTION_DAYS));
 }
