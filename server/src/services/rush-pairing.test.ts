@@ -1,9 +1,10 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { runRushSessions } from './rush-pairing';
 import { TEST_CITIES } from '../../../test/cities';
 import { advanceGameClock, createTestGame, type TestGame, type TestPlayer } from '../../../test/games';
 import { createTestMatch } from '../../../test/matches';
+import { startPeerServer } from '../../../test/peer-server';
 import {
   createQueuedUser,
   createTestRushSession,
@@ -11,7 +12,6 @@ import {
   sendCheckIn,
   waitForRushDate,
 } from '../../../test/rush';
-import { startTestServer } from '../../../test/server';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser, type TestUserOptions } from '../../../test/users';
 import { runInTransaction } from '../repositories/database';
@@ -192,11 +192,9 @@ describe('with two server processes', () => {
     const { sessionId } = await queueAdaAndBen();
     await createQueuedUser(server, sessionId, { displayName: 'Cleo' });
     await createQueuedUser(server, sessionId, { displayName: 'Dev' });
-    const { databaseUrl } = server.context.config;
-    const otherServer = await startTestServer({ config: { databaseUrl }, clock: server.clock });
-    onTestFinished(() => otherServer.stop());
+    const peerServer = await startPeerServer(server);
 
-    await Promise.all([server, otherServer].map(({ context }) => runRushSessions(context)));
+    await Promise.all([server, peerServer].map(({ context }) => runRushSessions(context)));
 
     expect(await listRushPairs(server)).toEqual([
       ['Ada', 'Ben'],
