@@ -49,3 +49,8 @@ export function pauseTestConversation(
     setConversationConsent(server.context, db, conversationId, userIds),
   );
 }
+
+export async function getUnreadCount(user: TestUser): Promise<number> {
+  const { body } = await user.sendRequest('GET', '/conversations/unread-count');
+  return body.unreadCount;
+}

@@ -52,7 +52,13 @@ export default function ConversationHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm, borderBottomWidth: 1 },
-  partner: { flex: 1, minHeight: CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.sm,
+    paddingEnd: spacing.xs,
+    borderBottomWidth: 1,
+  },
+  partner: { flex: 1, minHeight: CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
 });

@@ -15,7 +15,7 @@ export default function ConversationIntro({ partner }: { partner: UserSummary })
         You matched with {partner.displayName}
       </AppText>
       <AppText color="onSurfaceVariant" isCentered>
-        Say hi, or skip the small talk and act it out.
+        Say hi, or start with a game.
       </AppText>
     </ScrollView>
   );

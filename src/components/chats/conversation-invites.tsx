@@ -13,9 +13,7 @@ export default function ConversationInvites({ conversation }: { conversation: Co
   const conversationId = conversation.id;
   return (
     <View>
-      <View style={styles.status}>
-        <InviteStatus partnerId={conversation.partner.id} />
-      </View>
+      <InviteStatus partnerId={conversation.partner.id} style={styles.status} />
       {!isKeyboardVisible && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.buttons}>
           <InviteButton
@@ -40,7 +38,7 @@ export default function ConversationInvites({ conversation }: { conversation: Co
 }
 
 const styles = StyleSheet.create({
-  status: { paddingHorizontal: spacing.md },
+  status: { marginHorizontal: spacing.md, marginTop: spacing.sm },
   buttons: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

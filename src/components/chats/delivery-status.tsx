@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/ui/app-text';
-import ErrorText from '@/components/ui/error-text';
 import PillButton from '@/components/ui/pill-button';
 import type { TimelineItem } from '@/lib/message-timeline';
 import { spacing } from '@/theme/tokens';
@@ -20,7 +19,9 @@ export default function DeliveryStatus({
   if (state === 'failed') {
     return (
       <View style={styles.status}>
-        <ErrorText message={`Not sent. ${errorMessage}`} />
+        <AppText role="alert" variant="bodyMedium" color="error" style={styles.error}>
+          Not sent. {errorMessage}
+        </AppText>
         <View style={styles.actions}>
           <PillButton label="Delete" icon="trash-can-outline" variant="text" onPress={onDiscard} />
           <PillButton label="Retry" icon="refresh" variant="text" onPress={onRetry} style={styles.lastAction} />
@@ -40,6 +41,7 @@ export default function DeliveryStatus({
 
 const styles = StyleSheet.create({
   status: { alignItems: 'flex-end', paddingHorizontal: spacing.xs, paddingTop: spacing.xs / 2 },
+  error: { maxWidth: '80%', textAlign: 'right' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   lastAction: { paddingEnd: 0 },
 });

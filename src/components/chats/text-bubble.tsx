@@ -25,7 +25,7 @@ export default function TextBubble({
     : { backgroundColor: colors.surfaceVariant, borderTopStartRadius: topRadius, borderBottomStartRadius: TAIL_RADIUS };
   const bubble = (
     <View style={[styles.bubble, senderStyle]}>
-      <AppText color={isOwn ? 'onPrimary' : 'onSurface'} selectable={isOwn}>
+      <AppText color={isOwn ? 'onPrimary' : 'onSurface'} selectable={isOwn} style={styles.text}>
         {body}
       </AppText>
     </View>
@@ -56,9 +56,11 @@ const styles = StyleSheet.create({
   target: { maxWidth: '80%', minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.xs / 2 },
   bubble: {
     flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + spacing.xs / 2,
     borderRadius: radii.tile,
   },
+  text: { maxWidth: '100%' },
 });
