@@ -1,10 +1,9 @@
 import type { ServiceContext } from './context';
-import { lockHello } from './hello-transitions';
-import { runInTransaction } from '../repositories/database';
+import { processDueItems } from './due-items';
+import { lockAndAdvanceHello } from './hello-transitions';
 import { listDueHellos } from '../repositories/hellos';
 
 export async function applyHelloDeadlines(context: ServiceContext): Promise<void> {
-  for (const { id, userId } of await listDueHellos(context.pool, context.clock.now())) {
-    await runInTransaction(context.pool, (db) => lockHello(context, db, userId, id));
-  }
+  const dueHellos = await listDueHellos(context.pool, context.clock.now());
+  await processDueItems(context, dueHellos, (db, { id, userId }) => lockAndAdvanceHello(context, db, userId, id));
 }

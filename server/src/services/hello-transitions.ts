@@ -51,7 +51,7 @@ export async function saveHelloProgress(
 }
 
 /** Locks both users and then their Hello, and applies any deadline that has passed. */
-export async function lockHello(
+export async function lockAndAdvanceHello(
   context: ServiceContext,
   db: Transaction,
   userId: string,

@@ -6,7 +6,7 @@ import { claimParticipants } from './active-participants';
 import type { ServiceContext } from './context';
 import { createGame } from './game-creation';
 import { announceHello, toHelloSnapshot } from './hello-snapshots';
-import { lockHello, saveHello, saveHelloProgress } from './hello-transitions';
+import { lockAndAdvanceHello, saveHello, saveHelloProgress } from './hello-transitions';
 import {
   assertHelloActive,
   assertHelloParticipant,
@@ -46,7 +46,7 @@ export async function submitHelloChoice(
   choice: Choice,
 ): Promise<void> {
   await runInTransaction(context.pool, async (db) => {
-    const hello = await lockHello(context, db, userId, helloId);
+    const hello = await lockAndAdvanceHello(context, db, userId, helloId);
     await saveHelloProgress(context, db, hello, recordHelloChoice(hello, userId, choice));
   });
 }
@@ -54,7 +54,7 @@ export async function submitHelloChoice(
 /** Ends an active Hello for both. Once the choice has opened it does nothing, since an end would reveal a no. */
 export async function leaveHello(context: ServiceContext, userId: string, helloId: string): Promise<void> {
   await runInTransaction(context.pool, async (db) => {
-    const hello = await lockHello(context, db, userId, helloId);
+    const hello = await lockAndAdvanceHello(context, db, userId, helloId);
     if (hello.state === 'active') await saveHello(context, db, hello, closeHello(hello));
   });
 }
@@ -66,7 +66,7 @@ export async function replaceHelloWithGame(
   helloId: string,
   playerIds: Pair<string>,
 ): Promise<string> {
-  const hello = await lockHello(context, db, playerIds[0], helloId);
+  const hello = await lockAndAdvanceHello(context, db, playerIds[0], helloId);
   assertHelloActive(hello, context.clock.now());
   await deleteActiveParticipants(db, playerIds, helloId);
   const gameId = await createGame(context, db, { playerIds, origin: 'hello', conversationId: hello.conversationId });

@@ -1,10 +1,11 @@
 import type { ServiceContext } from './context';
+import { processDueItems } from './due-items';
 import { emitInviteStates } from './invite-snapshots';
 import { sendNotification } from './notifications';
 import { addSystemMessage } from './system-messages';
 import { toUserSummary } from './user-summaries';
 import { findConversationAccess } from '../repositories/conversations';
-import { runInTransaction, type Transaction } from '../repositories/database';
+import type { Transaction } from '../repositories/database';
 import { closePendingInvite, type InviteRow, listOverdueInvites } from '../repositories/invites';
 import { lockUsers } from '../repositories/users';
 
@@ -43,10 +44,9 @@ export async function expireInvite(context: ServiceContext, db: Transaction, inv
 }
 
 export async function expireInvites(context: ServiceContext): Promise<void> {
-  for (const { id, userIds } of await listOverdueInvites(context.pool, context.clock.now())) {
-    await runInTransaction(context.pool, async (db) => {
-      await lockUsers(db, userIds);
-      await expireInvite(context, db, id);
-    });
-  }
+  const overdueInvites = await listOverdueInvites(context.pool, context.clock.now());
+  await processDueItems(context, overdueInvites, async (db, { id, userIds }) => {
+    await lockUsers(db, userIds);
+    await expireInvite(context, db, id);
+  });
 }

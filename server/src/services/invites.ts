@@ -5,7 +5,7 @@ import { addSeconds, subHours, subMinutes } from 'date-fns';
 import type { ServiceContext } from './context';
 import { lockOpenConversation } from './conversations';
 import { assertHelloRequestAllowed } from './hello-requests';
-import { lockHello } from './hello-transitions';
+import { lockAndAdvanceHello } from './hello-transitions';
 import { expireInvite } from './invite-expiry';
 import { emitInviteStates, toInvite } from './invite-snapshots';
 import { ApiError } from '../lib/api-error';
@@ -40,7 +40,7 @@ async function resolveRequest(
     return { ...defaults, recipientId: request.userId };
   }
   if ('helloId' in request) {
-    const hello = await lockHello(context, db, senderId, request.helloId);
+    const hello = await lockAndAdvanceHello(context, db, senderId, request.helloId);
     assertHelloActive(hello, context.clock.now());
     const recipientId = hello.userIds[getOtherIndex(getParticipantIndex(hello, senderId))];
     return { ...defaults, recipientId, helloId: hello.id, gameOrigin: 'hello' };

@@ -1,12 +1,13 @@
 import type { HelloSnapshot } from '@charmade/contract/hellos';
 import { CHOICE_SECONDS } from '@charmade/contract/private-choices';
 import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/ui/app-text';
 import CountdownRing from '@/components/ui/countdown-ring';
 import ErrorText from '@/components/ui/error-text';
 import PillButton from '@/components/ui/pill-button';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useSubmitHelloChoice } from '@/hooks/use-hello';
 import { getErrorMessage } from '@/lib/request-error';
@@ -30,9 +31,9 @@ export default function HelloChoicePanel({
     ? 'Your chat pauses unless you both say yes.'
     : "If you both say yes, you'll carry on in chat.";
 
+  useAnnouncement("Time's up. Choose Continue or Pass.");
   useEffect(() => {
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility("Time's up. Choose Continue or Pass.");
     const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);

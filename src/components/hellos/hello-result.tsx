@@ -1,8 +1,8 @@
 import type { HelloSnapshot } from '@charmade/contract/hellos';
 import { CHOICE_SECONDS } from '@charmade/contract/private-choices';
 import { useRouter } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
@@ -14,6 +14,7 @@ import SafeScreen from '@/components/ui/safe-screen';
 import ScreenHeader from '@/components/ui/screen-header';
 import UserAvatar from '@/components/ui/user-avatar';
 import { useAccount } from '@/hooks/use-account';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useRemainingSeconds } from '@/hooks/use-remaining-seconds';
@@ -23,8 +24,8 @@ import { spacing } from '@/theme/tokens';
 /** A result without an icon shows the pair's photos. */
 const RESULTS: Record<HelloResultKind, { icon?: IconName; title: string; message: string }> = {
   pending: {
-    title: 'Fingers crossed',
-    message: "You'd like to keep talking. No need to wait here: if it's mutual, you'll find them in Chats.",
+    title: 'You said yes',
+    message: "If it's mutual, you'll find them in Chats. No need to wait here.",
   },
   matched: { title: "It's a match, chat opened", message: 'You both said yes. Pick up right where you left off.' },
   not_matched: { icon: 'hand-wave-outline', title: 'Not this time', message: 'Thanks for saying hello.' },
@@ -48,10 +49,7 @@ export default function HelloResult({
   const remainingSeconds = useRemainingSeconds(hello.stateEndsAt);
   const { icon, title, message } = RESULTS[kind];
   const avatarStyle = [styles.avatar, { borderColor: colors.background }];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <SafeScreen>

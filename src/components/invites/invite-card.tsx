@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import AppText from '@/components/ui/app-text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -22,10 +23,7 @@ export default function InviteCard({
   children?: ReactNode;
 }): ReactNode {
   const { colors } = useAppTheme();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
-  }, [title, detail]);
+  useAnnouncement(`${title}. ${detail}`);
 
   return (
     <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }, style]}>
