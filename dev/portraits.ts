@@ -6,9 +6,9 @@ import { getCyclicItem } from './cyclic-item';
 
 const BACKGROUND_COLORS = ['#f8b6a2', '#b8d8c1', '#ffd88e', '#c8bcf1', '#a9d2ee'];
 const CLOTHING_COLORS = ['ffcf77', 'e78276', '8fa7df', 'fdea6b', 'e279c7', '9ddadb'];
-const FACES = ['smile', 'smileBig', 'cute', 'calm', 'cheeky', 'lovingGrin1', 'smileLOL'] as const;
+const FACES = ['smile', 'cute', 'lovingGrin1', 'calm', 'cheeky', 'smile', 'smileLOL'] as const;
 
-// White shapes behind the person, in a view box of 30 by 40.
+// White shapes behind the person, in a view box of 30 by 32.
 const BACKDROPS = [
   '<circle cx="15" cy="18" r="14"/>',
   '<path d="M15 24 0 0h7zM15 24 12 0h6zM15 24 23 0h7zM15 24 30 10v9zM15 24 0 10v9z"/>',
@@ -29,20 +29,23 @@ export function drawPortrait(
   const isFlipped = variantIndex % 2 === 1;
   const person = createAvatar(openPeeps, {
     seed,
-    size: 40,
-    scale: 85,
-    translateY: 9,
-    translateX: isFlipped ? 4 : -4,
+    size: 30,
+    scale: 92,
+    translateY: 4,
     flip: isFlipped,
     maskProbability: 0,
     face: [getCyclicItem(FACES, variantIndex)],
     clothingColor: [getCyclicItem(CLOTHING_COLORS, variantIndex)],
     ...appearance,
   });
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 30 40" width="${width}" height="${(width * 4) / 3}">
-    <rect width="30" height="40" fill="${getCyclicItem(BACKGROUND_COLORS, variantIndex)}"/>
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 30 32" width="${width}" height="${(width * 32) / 30}">
+    <rect width="30" height="33" fill="${getCyclicItem(BACKGROUND_COLORS, variantIndex)}"/>
     <g fill="white" fill-opacity="0.35">${getCyclicItem(BACKDROPS, variantIndex)}</g>
-    <g transform="translate(-5)">${person.toString()}</g>
+    <g transform="translate(0 2.2)">${person.toString()}</g>
   </svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 85 }).toBuffer();
+  // The drawing ends at the shoulders. Repeating its last row adds a torso, so a card's text stays below the face.
+  return sharp(Buffer.from(svg))
+    .extend({ bottom: Math.round((width * 8) / 30), extendWith: 'copy' })
+    .jpeg({ quality: 85 })
+    .toBuffer();
 }

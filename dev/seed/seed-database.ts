@@ -23,6 +23,7 @@ export const STAFF_LOGINS = [
 ] as const;
 
 const PORTRAIT_WIDTH = 810;
+const GRAY_HAIR_AGE = 42;
 // Every ninth bot starts out liking each test login.
 const SPARK_INTERVAL = 9;
 
@@ -35,6 +36,7 @@ function uploadPortraits(context: ServiceContext, user: SeededUser, index: numbe
   const uploads = Array.from({ length: 2 + (index % 3) }, async (_upload, photoIndex) => {
     const jpeg = await drawPortrait(user.displayName, index + photoIndex, PORTRAIT_WIDTH, {
       head: [user.head],
+      headContrastColor: user.age < GRAY_HAIR_AGE ? ['4a312c', '724133', 'a55728', 'c93305'] : ['e8e1e1'],
       accessories: ['glasses', 'glasses2', 'glasses3', 'glasses4'],
       facialHair: ['chin', 'full', 'full2', 'goatee1'],
       facialHairProbability: user.gender === 'man' ? 45 : 0,
