@@ -11,8 +11,8 @@ export interface ListeningProcess {
   /** Everything written to stdout and stderr so far. */
   getOutput(): string;
   isRunning(): boolean;
-  /** Sends `signal`, and resolves once the process has exited. */
-  stop(signal?: NodeJS.Signals): Promise<void>;
+  /** Sends `signal`, and resolves with the exit code, or with null when the signal killed the process. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 export async function findFreePort(): Promise<number> {
@@ -48,9 +48,10 @@ export async function spawnListeningProcess(
 
   const isRunning = (): boolean => child.exitCode === null && child.signalCode === null;
 
-  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
+  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
     child.kill(signal);
     await exit;
+    return child.exitCode;
   }
 
   try {
