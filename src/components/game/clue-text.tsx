@@ -20,6 +20,7 @@ export default function ClueText({
   const fontSize = calculateClueFontSize(text, width - 2 * spacing.lg, fonts[variant].fontSize);
   return (
     <AppText
+      testID="clue"
       variant={variant}
       isCentered
       maxFontSizeMultiplier={1}

@@ -1,0 +1,129 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './fixtures';
+import { createGameInPhase, type GameFixture } from './games';
+import { clickButton, expectIncomingFrames, getDeviceSwitch, getPartnerVideo, turnOnDevice } from '../test/game-pages';
+import { advanceGameClock } from '../test/games';
+import type { TestServer } from '../test/server';
+
+/** Records each track that the page opens from now on. The returned function lists the kinds of those still live. */
+async function recordCapturedTracks(page: Page): Promise<() => Promise<string[]>> {
+  const tracksHandle = await page.evaluateHandle(() => {
+    const tracks: MediaStreamTrack[] = [];
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (constraints) => {
+      const stream = await getUserMedia(constraints);
+      tracks.push(...stream.getTracks());
+      return stream;
+    };
+    return tracks;
+  });
+  return () =>
+    tracksHandle.evaluate((tracks) =>
+      tracks
+        .filter(({ readyState }) => readyState === 'live')
+        .map(({ kind }) => kind)
+        .sort(),
+    );
+}
+
+/** Records the page's peer connections. The returned function tells whether the latest one plays its audio. */
+async function recordPartnerAudio(page: Page): Promise<() => Promise<boolean | undefined>> {
+  const connectionsHandle = await page.evaluateHandle(() => {
+    const connections: RTCPeerConnection[] = [];
+    window.RTCPeerConnection = class extends RTCPeerConnection {
+      constructor(configuration?: RTCConfiguration) {
+        super(configuration);
+        connections.push(this);
+      }
+    };
+    return connections;
+  });
+  return () =>
+    connectionsHandle.evaluate((connections) => {
+      const receivers = connections.at(-1)?.getReceivers();
+      return receivers?.find(({ track }) => track.kind === 'audio')?.track.enabled;
+    });
+}
+
+const CAPTURE_ENDINGS: Record<string, (context: GameFixture & { page: Page; server: TestServer }) => Promise<unknown>> =
+  {
+    async 'turning both off'({ page }) {
+      await getDeviceSwitch(page, 'Camera').click();
+      await getDeviceSwitch(page, 'Microphone').click();
+    },
+    async leaving({ page }) {
+      await clickButton(page, 'Leave');
+      await clickButton(page, 'Leave game');
+    },
+    async 'blocking the partner'({ page }) {
+      await clickButton(page, /^Safety/);
+      await clickButton(page, /^Block/);
+      await clickButton(page, 'Block');
+    },
+    'an abandonment': ({ server, sam }) => advanceGameClock(server, 21, [sam]),
+    'the last round': ({ game }) => game.playUntil('deciding'),
+    async 'being signed out'({ page, server }) {
+      await server.queryRows('DELETE FROM sessions');
+      await page.route('**/v1/me', (route) =>
+        route.fulfill({ status: 401, json: { code: 'unauthorized', message: '' } }),
+      );
+      server.io.disconnectSockets();
+      await expect(page).toHaveURL('/welcome');
+    },
+    'going to the background': ({ page }) =>
+      page.evaluate(() => {
+        Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }),
+  };
+
+for (const [ending, endCapture] of Object.entries(CAPTURE_ENDINGS)) {
+  test(`every track is stopped after ${ending}`, async ({ server, openApp }) => {
+    const fixture = await createGameInPhase(server, 'waiting');
+    const page = await openApp(fixture.maya, { path: fixture.path });
+    const listLiveTrackKinds = await recordCapturedTracks(page);
+    await turnOnDevice(page, 'Camera');
+    await turnOnDevice(page, 'Microphone');
+    await fixture.game.playUntil('acting');
+    await expect.poll(listLiveTrackKinds).toEqual(['audio', 'video']);
+
+    await endCapture({ ...fixture, page, server });
+
+    await expect.poll(listLiveTrackKinds).toEqual([]);
+  });
+}
+
+test('a denied camera stays off, and the app links to Settings', async ({ server, openApp }) => {
+  const { maya, path } = await createGameInPhase(server, 'waiting');
+  const page = await openApp(maya, { path });
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+
+  await getDeviceSwitch(page, 'Camera').click();
+
+  await expect(page.getByRole('heading', { name: 'Camera access needed to act' })).toBeVisible();
+  await clickButton(page, 'Open Settings');
+  await expect(page.getByRole('alert')).toContainText("browser's site settings");
+  await expect(getDeviceSwitch(page, 'Camera')).not.toBeChecked();
+});
+
+test('the safety button hides and mutes the partner until Show again', async ({ server, openApp }) => {
+  const { game, maya, sam, path } = await createGameInPhase(server, 'waiting');
+  const [mayaPage, samPage] = await Promise.all([openApp(maya, { path }), openApp(sam, { path })]);
+  const isSamAudible = await recordPartnerAudio(mayaPage);
+  await turnOnDevice(samPage, 'Camera');
+  await game.playUntil('acting');
+  await expectIncomingFrames(mayaPage, 'Sam');
+
+  await clickButton(mayaPage, /^Safety/);
+  await clickButton(mayaPage, 'Cancel');
+  await expect(getPartnerVideo(mayaPage, 'Sam')).toBeHidden();
+  expect(await isSamAudible()).toBe(false);
+
+  await clickButton(mayaPage, 'Show again');
+  await expectIncomingFrames(mayaPage, 'Sam');
+  expect(await isSamAudible()).toBe(true);
+});
