@@ -58,7 +58,10 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
   async function restoreSession(): Promise<void> {
     // Unreadable tokens lead to Welcome, and an unreadable cache is fetched again.
     await Promise.allSettled([tokenStore.restoreTokens(), restoreQueryCache(queryClient, cacheStorage)]);
-    useSessionStore.setState({ status: tokenStore.getTokens() ? 'signed_in' : 'signed_out' });
+    const isSignedIn = tokenStore.getTokens() !== null;
+    // The cache is saved with a delay, so it can outlive a sign-out when the app is ended straight after.
+    if (!isSignedIn) queryClient.clear();
+    useSessionStore.setState({ status: isSignedIn ? 'signed_in' : 'signed_out' });
   }
 
   async function startSession(tokens: SessionTokens): Promise<void> {
