@@ -20,6 +20,7 @@ export async function deletePersonalRows(db: Queryable, userId: string): Promise
           deleted_notification_settings AS (DELETE FROM notification_settings WHERE user_id = $1),
           deleted_purchases AS (DELETE FROM purchases WHERE user_id = $1),
           deleted_seen_clues AS (DELETE FROM seen_clues WHERE user_id = $1),
+          deleted_check_ins AS (DELETE FROM rush_check_ins WHERE user_id = $1),
           deleted_blocks AS (DELETE FROM blocks WHERE blocker_id = $1 OR blocked_id = $1),
           deleted_unmatches AS (DELETE FROM unmatches WHERE user_a = $1 OR user_b = $1)
      DELETE FROM profiles WHERE user_id = $1`,

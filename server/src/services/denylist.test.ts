@@ -5,6 +5,7 @@ import { releaseHeldAddress } from './account-status';
 import { findUserIdByEmail } from './denylist';
 import { setAccountStatus } from '../../../test/account-status';
 import { findTablesContaining } from '../../../test/database-search';
+import { createTestReport } from '../../../test/reports';
 import { setUpTestServer } from '../../../test/server-suite';
 import { signInByEmail } from '../../../test/sessions';
 import { createTestUser, type TestUser } from '../../../test/users';
@@ -40,7 +41,7 @@ async function createLockedMinor() {
 
 async function createUserDeletedUnderReport() {
   const [user, reporter] = [await createTestUser(server), await createTestUser(server)];
-  await reporter.sendRequest('POST', '/reports', { targetId: user.id, reason: 'scam' });
+  await createTestReport(reporter, user);
   await user.sendRequest('DELETE', '/me');
   return user;
 }
