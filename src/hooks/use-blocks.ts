@@ -10,6 +10,7 @@ import {
 import { useAppServices } from '@/hooks/use-app-services';
 import type { ApiClient } from '@/repositories/api-client';
 import { blockUser, listBlocks, unblockUser, unmatchPartner } from '@/repositories/blocks';
+import { removeCachedCandidate } from '@/stores/discovery-cache';
 
 const VISIBILITY_QUERY_NAMES = ['blocks', 'candidates', 'conversations', 'profiles', 'sparks'];
 
@@ -28,7 +29,12 @@ function useVisibilityMutation(sendChange: (api: ApiClient, id: string) => Promi
 }
 
 export function useBlockUser(): VisibilityMutation {
-  return useVisibilityMutation(blockUser);
+  const queryClient = useQueryClient();
+  return useVisibilityMutation(async (api, userId) => {
+    await blockUser(api, userId);
+    // The card must not stay on top of the deck while the list is fetched again.
+    removeCachedCandidate(queryClient, userId);
+  });
 }
 
 export function useUnblockUser(): VisibilityMutation {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { startTestServer } from '../../../test/server';
+import { startPeerServer } from '../../../test/peer-server';
 import { setUpTestServer } from '../../../test/server-suite';
 import { requestSignInCode } from '../../../test/sessions';
 import { type AdminClient, createAdminClient, signInTestStaff } from '../../../test/staff';
@@ -129,10 +129,8 @@ describe('response headers', () => {
     expect(headers.get('cache-control')).toBe('no-store');
   });
 
-  it('mark cookies as Secure when PUBLIC_URL uses https', async ({ onTestFinished }) => {
-    const { databaseUrl } = server.context.config;
-    const httpsServer = await startTestServer({ config: { databaseUrl, publicUrl: 'https://charmade.test' } });
-    onTestFinished(() => httpsServer.stop());
+  it('mark cookies as Secure when PUBLIC_URL uses https', async () => {
+    const httpsServer = await startPeerServer(server, { publicUrl: 'https://charmade.test' });
     await upsertStaff(server.context.pool, EMAIL, 'moderator');
     const client = createAdminClient(httpsServer);
     await client.submitForm('/sign-in', { email: EMAIL });
