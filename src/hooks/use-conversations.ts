@@ -24,7 +24,7 @@ export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
   const isFocused = useIsFocused();
   return useInfiniteQuery({
     queryKey: CONVERSATION_LIST_QUERY_KEY,
-    queryFn: ({ pageParam }) => listConversations(api, pageParam),
+    queryFn: ({ pageParam, signal }) => listConversations(api, pageParam, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: ({ pages }) => pages.flatMap(({ items }) => items),

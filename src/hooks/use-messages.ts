@@ -14,7 +14,7 @@ export function useMessages(conversationId: string): UseInfiniteQueryResult<Mess
   const { api } = useAppServices();
   return useInfiniteQuery({
     queryKey: getMessagesQueryKey(conversationId),
-    queryFn: ({ pageParam }) => listMessages(api, conversationId, pageParam),
+    queryFn: ({ pageParam, signal }) => listMessages(api, conversationId, pageParam, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: ({ pages }) => pages.flatMap(({ items }) => items).reverse(),

@@ -8,7 +8,7 @@ export function useUnreadCount(): number {
   const { api } = useAppServices();
   const { data: unreadCount = 0 } = useQuery({
     queryKey: UNREAD_COUNT_QUERY_KEY,
-    queryFn: () => getUnreadCount(api),
+    queryFn: ({ signal }) => getUnreadCount(api, signal),
     refetchInterval: CHAT_REFETCH_INTERVAL_MS,
     meta: { isPersisted: true },
   });

@@ -10,16 +10,20 @@ import { emptyReplySchema } from '@charmade/contract/primitives';
 
 import type { ApiClient } from '@/repositories/api-client';
 
-export function listConversations(api: ApiClient, cursor: string | undefined): Promise<Page<Conversation>> {
-  return api.sendRequest('GET', '/conversations', conversationPageSchema, { params: { cursor } });
+export function listConversations(
+  api: ApiClient,
+  cursor: string | undefined,
+  signal: AbortSignal,
+): Promise<Page<Conversation>> {
+  return api.sendRequest('GET', '/conversations', conversationPageSchema, { params: { cursor }, signal });
 }
 
 export function getConversation(api: ApiClient, conversationId: string): Promise<ConversationDetail> {
   return api.sendRequest('GET', `/conversations/${conversationId}`, conversationDetailSchema);
 }
 
-export async function getUnreadCount(api: ApiClient): Promise<number> {
-  const { unreadCount } = await api.sendRequest('GET', '/conversations/unread-count', unreadCountSchema);
+export async function getUnreadCount(api: ApiClient, signal: AbortSignal): Promise<number> {
+  const { unreadCount } = await api.sendRequest('GET', '/conversations/unread-count', unreadCountSchema, { signal });
   return unreadCount;
 }
 

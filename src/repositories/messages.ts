@@ -8,8 +8,12 @@ export function listMessages(
   api: ApiClient,
   conversationId: string,
   cursor: string | undefined,
+  signal: AbortSignal,
 ): Promise<Page<Message>> {
-  return api.sendRequest('GET', `/conversations/${conversationId}/messages`, messagePageSchema, { params: { cursor } });
+  return api.sendRequest('GET', `/conversations/${conversationId}/messages`, messagePageSchema, {
+    params: { cursor },
+    signal,
+  });
 }
 
 export async function sendMessage(socket: SocketClient, message: NewMessage): Promise<void> {

@@ -4,6 +4,7 @@ import type { Page } from '@charmade/contract/pages';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { addMessageToHistory, addMessageToList, markReadInList, type PageUpdate } from '@/lib/chat-pages';
+import { refetchQueries } from '@/stores/query-refetch';
 
 /** How often visible chat data is read again. A lost event that no later event follows leaves no gap to detect. */
 export const CHAT_REFETCH_INTERVAL_MS = 60_000;
@@ -18,12 +19,6 @@ export function getConversationQueryKey(conversationId: string): QueryKey {
 
 export function getMessagesQueryKey(conversationId: string): QueryKey {
   return [...getConversationQueryKey(conversationId), 'messages'];
-}
-
-/** A request that is under way may have been answered before the change, so it is cancelled first. */
-async function refetchQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
 }
 
 function updatePages<Item>(

@@ -20,7 +20,6 @@ export default function ConversationInvites({ conversation }: { conversation: Co
             request={{ kind: 'game', conversationId, origin: 'chat' }}
             label="Play charades"
             icon="drama-masks"
-            variant="outlined"
             isCompact
             style={styles.button}
           />
