@@ -4,6 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 3_000;
+const KEEP_ALIVE_DELAY_MS = 5_000;
 
 // pg takes its default user from $USER, which containers often leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -25,6 +26,9 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Pick<F
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // Without probes, a connection whose peer has vanished would wait for its reply for ever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // JIT compilation takes longer than any of this server's statements.
     options: '-c jit=off',
   });
