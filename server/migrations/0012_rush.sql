@@ -26,7 +26,7 @@ CREATE TABLE rush_check_ins (
   checked_in_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, session_id)
 );
-CREATE INDEX rush_check_ins_queue ON rush_check_ins (session_id, queue_position) WHERE state = 'waiting';
+CREATE INDEX rush_check_ins_queue ON rush_check_ins (session_id, state, queue_position);
 
 -- Each user's interest is the private choice of the date's game.
 CREATE TABLE rush_dates (

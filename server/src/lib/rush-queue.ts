@@ -1,5 +1,31 @@
+import type { Gender } from '@charmade/contract/profiles';
+
 import type { GameState } from './game-state';
 import type { PairIndex } from './pairs';
+
+export interface QueuedUser {
+  id: string;
+  gender: Gender;
+  preferredGenders: Gender[];
+  maxKm: number;
+  /** The centre of the user's city as a point in space, in km. */
+  position: { x: number; y: number; z: number };
+}
+
+/**
+ * A necessary condition of the discovery filter, which the database then applies in full. It spares
+ * the database most pairs of users who stay in the queue, whose number grows quadratically.
+ */
+export function mayBeCompatible(first: QueuedUser, second: QueuedUser): boolean {
+  const maxKm = Math.min(first.maxKm, second.maxKm);
+  return (
+    Math.abs(first.position.x - second.position.x) <= maxKm &&
+    Math.abs(first.position.y - second.position.y) <= maxKm &&
+    Math.abs(first.position.z - second.position.z) <= maxKm &&
+    first.preferredGenders.includes(second.gender) &&
+    second.preferredGenders.includes(first.gender)
+  );
+}
 
 /**
  * Returns the end of the queue to which a player returns after a date: the front when the partner kept

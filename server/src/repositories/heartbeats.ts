@@ -32,7 +32,8 @@ export function saveHeartbeats(db: Queryable, heartbeats: Heartbeat[], timeoutMs
        FOR NO KEY UPDATE OF active_participants SKIP LOCKED
      ), saved AS (
        UPDATE active_participants SET last_heartbeat_at = received_at
-       FROM timely WHERE active_participants.user_id = timely.user_id
+       FROM (SELECT user_id, max(received_at) AS received_at FROM timely GROUP BY user_id) AS latest
+       WHERE active_participants.user_id = latest.user_id
      )
      SELECT (SELECT json_build_object(
                       'status', status,

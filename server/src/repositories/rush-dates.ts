@@ -1,14 +1,18 @@
 import { executeStatement, type Queryable, queryOneRow, queryOptionalRow, queryRows } from './database';
 import type { Pair } from '../lib/pairs';
+import type { QueuedUser } from '../lib/rush-queue';
 
 /** Lists the users who can be paired now, from the front of the queue. */
-export async function listQueuedUserIds(db: Queryable, sessionId: string): Promise<string[]> {
-  const rows = await queryRows<{ userId: string }>(
+export function listQueuedUsers(db: Queryable, sessionId: string): Promise<QueuedUser[]> {
+  return queryRows<QueuedUser>(
     db,
-    'SELECT user_id AS "userId" FROM rush_queue WHERE session_id = $1 ORDER BY queue_position',
+    `SELECT user_id AS id, gender, genders AS "preferredGenders", max_km AS "maxKm",
+            json_build_object('x', earth -> 1, 'y', earth -> 2, 'z', earth -> 3) AS position
+     FROM rush_queue JOIN profiles USING (user_id) JOIN preferences USING (user_id)
+     WHERE session_id = $1
+     ORDER BY queue_position`,
     [sessionId],
   );
-  return rows.map(({ userId }) => userId);
 }
 
 /** Returns the first of `candidateIds` who can date `userId`. The costly check runs only where the preferences fit. */

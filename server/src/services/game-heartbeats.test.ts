@@ -50,7 +50,7 @@ describe('the reply to a heartbeat', () => {
 
 describe('drops', () => {
   it('abandons the game when an open socket has been silent for over 20 s', async () => {
-    const { game, maya, sam } = await startRound();
+    const { maya, sam } = await startRound();
 
     await advanceGameClock(server, 20.001, [sam]);
 

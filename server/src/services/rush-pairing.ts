@@ -1,9 +1,11 @@
 import type { ServiceContext } from './context';
+import { resolveApiError } from './errors';
 import { createGame } from './game-creation';
 import type { Pair } from '../lib/pairs';
+import { mayBeCompatible, type QueuedUser } from '../lib/rush-queue';
 import { getPairingEndTime, getSessionState } from '../lib/rush-sessions';
 import { runInTransaction } from '../repositories/database';
-import { canStartRushDate, findRushPartnerId, insertRushDate, listQueuedUserIds } from '../repositories/rush-dates';
+import { canStartRushDate, findRushPartnerId, insertRushDate, listQueuedUsers } from '../repositories/rush-dates';
 import {
   listStartedSessions,
   type RushSessionRow,
@@ -12,18 +14,21 @@ import {
 } from '../repositories/rush-sessions';
 import { lockUsers } from '../repositories/users';
 
-// A partner is usually near the front, so a search sends the queue to the database a part at a time.
-const CANDIDATE_BATCH_SIZE = 200;
+// A partner is usually near the front, so a search sends the candidates to the database in batches.
+const CANDIDATE_BATCH_SIZE = 50;
+const MAX_CONCURRENT_STARTS = 4;
 
 async function findPartnerId(
   context: ServiceContext,
   sessionId: string,
-  userId: string,
-  queue: string[],
+  user: QueuedUser,
+  queue: QueuedUser[],
 ): Promise<string | null> {
-  for (let offset = 0; offset < queue.length; offset += CANDIDATE_BATCH_SIZE) {
-    const candidateIds = queue.slice(offset, offset + CANDIDATE_BATCH_SIZE);
-    const partnerId = await findRushPartnerId(context.pool, { sessionId, userId, candidateIds }, context.clock.now());
+  const candidates = queue.filter((candidate) => mayBeCompatible(user, candidate));
+  for (let offset = 0; offset < candidates.length; offset += CANDIDATE_BATCH_SIZE) {
+    const candidateIds = candidates.slice(offset, offset + CANDIDATE_BATCH_SIZE).map(({ id }) => id);
+    const search = { sessionId, userId: user.id, candidateIds };
+    const partnerId = await findRushPartnerId(context.pool, search, context.clock.now());
     if (partnerId) return partnerId;
   }
   return null;
@@ -42,14 +47,19 @@ async function startDate(context: ServiceContext, session: RushSessionRow, playe
 
 /** A greedy scan: the user who has waited longest gets the compatible user who has waited longest. */
 async function pairQueuedUsers(context: ServiceContext, session: RushSessionRow): Promise<void> {
-  const queue = await listQueuedUserIds(context.pool, session.id);
+  let queue = await listQueuedUsers(context.pool, session.id);
   const pairingEndTime = getPairingEndTime(session);
-  for (let userId = queue.shift(); userId && context.clock.now() <= pairingEndTime; userId = queue.shift()) {
-    const partnerId = await findPartnerId(context, session.id, userId, queue);
+  const pendingStarts: Promise<unknown>[] = [];
+  for (let user = queue.shift(); user && context.clock.now() <= pairingEndTime; user = queue.shift()) {
+    const partnerId = await findPartnerId(context, session.id, user, queue);
     if (!partnerId) continue;
-    queue.splice(queue.indexOf(partnerId), 1);
-    await startDate(context, session, [userId, partnerId]);
+    queue = queue.filter(({ id }) => id !== partnerId);
+    // A date that fails is logged, and does not hold up the users behind it.
+    const start = startDate(context, session, [user.id, partnerId]);
+    pendingStarts.push(start.catch((error: unknown) => resolveApiError(context.logger, error)));
+    if (pendingStarts.length === MAX_CONCURRENT_STARTS) await pendingStarts.shift();
   }
+  await Promise.all(pendingStarts);
 }
 
 async function announceStateChange(context: ServiceContext, session: RushSessionRow): Promise<void> {
@@ -71,7 +81,7 @@ export async function runRushSessions(context: ServiceContext): Promise<void> {
     await announceStateChange(context, session);
     if (getSessionState(session, context.clock.now()) !== 'open') continue;
     // This transaction only holds the lock, so that each date commits and starts as soon as it is paired.
-    // A process runs one such job at a time, so its second connection cannot exhaust the pool.
+    // A process runs one such job at a time, so waiting for more connections here cannot deadlock the pool.
     await runInTransaction(context.pool, async (db) => {
       if (await tryLockPairing(db, session.id)) await pairQueuedUsers(context, session);
     });

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     backgroundColor: mediaColors.text,
   },
   badgeText: { flexShrink: 1, color: mediaColors.accent },
-  portraits: { width: '46%', maxWidth: 160, aspectRatio: 1.3 },
+  portraits: { width: '46%', maxWidth: 160, aspectRatio: 1.3, marginBottom: spacing.xs },
   portrait: {
     position: 'absolute',
     width: '54%',

@@ -28,7 +28,7 @@ export default function StartedSession({ lobby, session }: { lobby: RushLobby; s
       <EmptyState
         icon="flag-checkered"
         title="Session over"
-        message="Thanks for playing. Wherever the interest was mutual, you'll find a new chat."
+        message="Thanks for playing. Any new matches are waiting in Chats."
       >
         <PillButton label="Done" isLoading={checkOut.isPending} onPress={leaveSession} />
       </EmptyState>
