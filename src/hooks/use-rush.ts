@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { useAppServices } from '@/hooks/use-app-services';
 import { useOnSocketConnect, useSocketEvent } from '@/hooks/use-socket';
 import { getRushLobby, saveCheckIn } from '@/repositories/rush';
+import { refetchQueries } from '@/stores/query-refetch';
 import { recordServerTime } from '@/stores/server-clock';
 
 const RUSH_QUERY_KEY = ['rush'];
@@ -16,7 +17,7 @@ const LIVE_QUERY_OPTIONS = { staleTime: 0, refetchInterval: 20_000 };
 /** Reads the lobby while the caller's screen is showing. With `isLive`, also each time that screen comes back. */
 export function useRushLobby({ isLive = false } = {}): UseQueryResult<RushLobby> {
   const { api, queryClient } = useAppServices();
-  const invalidateLobby = (): void => void queryClient.invalidateQueries({ queryKey: RUSH_QUERY_KEY });
+  const invalidateLobby = (): void => void refetchQueries(queryClient, RUSH_QUERY_KEY);
   useSocketEvent('rush:changed', invalidateLobby);
   useOnSocketConnect(invalidateLobby);
 

@@ -41,7 +41,7 @@ describe('playing a round', () => {
 
     await maya.socket.sendEvent('game:swap-clue', { gameId: game.id, roundNumber: 1 });
 
-    expect(await maya.socket.waitForEvent('game:state')).toMatchObject({
+    expect(await game.getSnapshot(maya)).toMatchObject({
       clueText: expect.not.stringMatching('Titanic'),
       canSwapClue: false,
     });
