@@ -98,8 +98,10 @@ export async function seedDatabase(context: ServiceContext, members = SEED_MEMBE
   }
 
   const sparkSenders = users.filter(({ role }) => role === 'bot').filter((_bot, index) => index % SPARK_INTERVAL === 0);
-  for (const login of users.filter(({ role, isNew }) => role !== 'bot' && isNew)) {
-    for (const sender of sparkSenders) await sendLike(context, sender.id, login.id, 'like');
+  for (const login of users.filter(({ role }) => role !== 'bot')) {
+    for (const sender of sparkSenders) {
+      if (login.isNew || sender.isNew) await sendLike(context, sender.id, login.id, 'like');
+    }
   }
 
   for (const { email, role } of STAFF_LOGINS) await upsertStaff(context.pool, email, role);
