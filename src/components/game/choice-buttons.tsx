@@ -1,7 +1,8 @@
 import type { GameSnapshot } from '@charmade/contract/games';
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
-import ChoiceCountdown from '@/components/game/choice-countdown';
+import CountdownText from '@/components/game/countdown-text';
 import DelayedButton from '@/components/game/delayed-button';
 import PillButton from '@/components/ui/pill-button';
 import { useGameCommand } from '@/hooks/use-game';
@@ -15,12 +16,13 @@ export default function ChoiceButtons({ game }: { game: GameSnapshot }): ReactNo
   const { mutate: submitChoice, isPending, variables } = useGameCommand('game:submit-choice');
   const pendingChoice = isPending ? variables.choice : null;
   const labels = game.origin === 'rush' ? RUSH_LABELS : GAME_LABELS;
-  // A missing choice counts as no, so a stray press must not close the screen.
+  // A missing choice counts as no, so neither the screen lock nor a stray press may hide the buttons.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useHardwareBack(() => showToast(`Choose ${labels.yes} or ${labels.no} first.`));
 
   return (
     <>
-      <ChoiceCountdown
+      <CountdownText
         text={"If you both say yes, you'll carry on in chat.\nYour choice is private."}
         endsAt={game.phaseEndsAt}
       />

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import ChoiceCountdown from '@/components/game/choice-countdown';
+import CountdownText from '@/components/game/countdown-text';
 import PlayAgain from '@/components/game/play-again';
 import ScaleIn from '@/components/game/scale-in';
 import AppText from '@/components/ui/app-text';
@@ -35,14 +35,14 @@ export default function ChoiceOutcome({ game, onExit }: { game: GameSnapshot; on
         </AppText>
       </ScaleIn>
       {outcome === 'pending' && (
-        <ChoiceCountdown
+        <CountdownText
           text={"If it's mutual, you'll find them in Chats.\nNo need to wait here."}
           endsAt={game.phaseEndsAt}
         />
       )}
       {outcome === 'not_matched' && (
         <AppText variant="bodyMedium" color="onSurfaceVariant" isCentered style={styles.text}>
-          Thanks for playing. Choices stay private.
+          Thanks for playing. {conversationId ? 'Your chat pauses until you both say yes.' : 'Choices stay private.'}
         </AppText>
       )}
       {outcome === 'matched' && conversationId ? (

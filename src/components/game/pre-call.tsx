@@ -2,6 +2,7 @@ import { ACTING_SECONDS, GAME_ROUND_COUNT, type GameSnapshot } from '@charmade/c
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import CountdownText from '@/components/game/countdown-text';
 import PreviewCard from '@/components/game/preview-card';
 import SafetyButton from '@/components/game/safety-button';
 import AppIcon, { type IconName } from '@/components/ui/app-icon';
@@ -92,13 +93,15 @@ export default function PreCall({
           </View>
         ))}
       </ScrollView>
-      <PillButton
-        label={hasJoined ? `Waiting for ${partner.displayName}…` : 'Join'}
-        variant={hasJoined ? 'outlined' : 'primary'}
-        isLoading={hasJoined || joinCommand.isPending}
-        onPress={() => joinCommand.mutate({ gameId })}
-        style={styles.joinButton}
-      />
+      <View style={styles.footer}>
+        {game.origin === 'rush' && <CountdownText text="Starts when you both join." endsAt={game.phaseEndsAt} />}
+        <PillButton
+          label={hasJoined ? `Waiting for ${partner.displayName}…` : 'Join'}
+          variant={hasJoined ? 'outlined' : 'primary'}
+          isLoading={hasJoined || joinCommand.isPending}
+          onPress={() => joinCommand.mutate({ gameId })}
+        />
+      </View>
     </SafeScreen>
   );
 }
@@ -116,5 +119,5 @@ const styles = StyleSheet.create({
   statusDot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   rule: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  joinButton: { margin: spacing.lg },
+  footer: { gap: spacing.xs, padding: spacing.lg },
 });

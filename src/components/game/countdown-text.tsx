@@ -6,8 +6,8 @@ import { useRemainingSeconds } from '@/hooks/use-remaining-seconds';
 import { formatSecondsLeft } from '@/lib/game-text';
 import { spacing } from '@/theme/tokens';
 
-/** `text`, followed by the time until the private choices close. */
-export default function ChoiceCountdown({ text, endsAt }: { text: string; endsAt: string | null }): ReactNode {
+/** `text`, followed by the time until `endsAt`. */
+export default function CountdownText({ text, endsAt }: { text: string; endsAt: string | null }): ReactNode {
   const remainingSeconds = useRemainingSeconds(endsAt);
   return (
     <AppText variant="bodyMedium" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.5} style={styles.text}>
