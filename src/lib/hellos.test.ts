@@ -2,15 +2,7 @@ import type { HelloSnapshot } from '@charmade/contract/hellos';
 import type { Message } from '@charmade/contract/messages';
 import { expect, it } from 'vitest';
 
-import { formatCountdown, mergeHelloMessages, selectNewerSnapshot } from './hellos';
-
-it.each([
-  [180, '3:00'],
-  [69, '1:09'],
-  [0, '0:00'],
-])('formats %i seconds as %s', (totalSeconds, expectedText) => {
-  expect(formatCountdown(totalSeconds)).toBe(expectedText);
-});
+import { mergeHelloMessages, selectNewerSnapshot } from './hellos';
 
 it.each([
   [2, 3],

@@ -20,7 +20,3 @@ export function mergeHelloMessages(known: Message[] | undefined, received: Messa
   const messagesById = new Map([...(known ?? []), ...received].map((message) => [message.id, message]));
   return [...messagesById.values()].sort((first, second) => first.sequence - second.sequence);
 }
-
-export function formatCountdown(totalSeconds: number): string {
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
-}

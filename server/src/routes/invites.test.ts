@@ -6,7 +6,9 @@ import { createTestGame } from '../../../test/games';
 import type { HttpReply } from '../../../test/http';
 import { createMatchedPair, createTestMatch } from '../../../test/matches';
 import { listAllMessages, pauseTestConversation } from '../../../test/messages';
+import { startPeerServer } from '../../../test/peer-server';
 import { setUpTestServer } from '../../../test/server-suite';
+import { connectTestSocket } from '../../../test/sockets';
 import { createTestUser, type TestUser } from '../../../test/users';
 import { expireInvites } from '../services/invite-expiry';
 
@@ -50,6 +52,15 @@ describe('sending an invite', () => {
       expiresAt: '2026-06-15T12:01:00.000Z',
       serverTime: '2026-06-15T12:00:00.000Z',
     });
+  });
+
+  it('reaches a recipient who is connected to another process', async () => {
+    const { firstUser, secondUser, conversationId } = await createMatchedPair(server);
+    const socket = await connectTestSocket(await startPeerServer(server), await secondUser.createAccessToken());
+
+    const { body } = await sendGameInvite(firstUser, conversationId);
+
+    expect((await socket.waitForEvent('invite:state')).id).toBe(body.id);
   });
 
   it('lists the invite for a recipient who was offline', async () => {

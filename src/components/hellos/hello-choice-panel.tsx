@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.md },
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing.md },
 });

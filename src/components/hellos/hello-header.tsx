@@ -8,7 +8,7 @@ import UserAvatar from '@/components/ui/user-avatar';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useRemainingSeconds } from '@/hooks/use-remaining-seconds';
 import { useIsSocketConnected } from '@/hooks/use-socket';
-import { formatCountdown } from '@/lib/hellos';
+import { formatCountdown } from '@/lib/countdown';
 import { radii, spacing } from '@/theme/tokens';
 
 const WARNING_SECONDS = 30;

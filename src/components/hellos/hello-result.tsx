@@ -19,15 +19,15 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useRemainingSeconds } from '@/hooks/use-remaining-seconds';
 import type { HelloResultKind } from '@/lib/hellos';
-import { spacing } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 
 /** A result without an icon shows the pair's photos. */
 const RESULTS: Record<HelloResultKind, { icon?: IconName; title: string; message: string }> = {
   pending: {
     title: 'You said yes',
-    message: "If it's mutual, you'll find them in Chats. No need to wait here.",
+    message: "If it's mutual, you'll find them in Chats.\nNo need to wait here.",
   },
-  matched: { title: "It's a match, chat opened", message: 'You both said yes. Pick up right where you left off.' },
+  matched: { title: "It's a match, chat opened", message: 'You both said yes.\nPick up where you left off.' },
   not_matched: { icon: 'hand-wave-outline', title: 'Not this time', message: 'Thanks for saying hello.' },
   ended_early: { icon: 'hand-wave-outline', title: 'This Hello has ended', message: 'Thanks for saying hello.' },
   became_game: { icon: 'drama-masks', title: 'On to charades', message: 'This Hello turned into a game.' },
@@ -63,9 +63,14 @@ export default function HelloResult({
           <View style={styles.avatars}>
             <UserAvatar url={ownPhoto?.thumbnailUrl} size={120} style={avatarStyle} />
             <UserAvatar url={hello.partner?.thumbnailUrl} size={120} style={avatarStyle} />
+            {kind === 'matched' && (
+              <View style={[styles.heart, { borderColor: colors.background }]}>
+                <IconBadge icon="heart" size={48} />
+              </View>
+            )}
           </View>
         )}
-        <AppText role="heading" variant="headlineLarge" isCentered>
+        <AppText role="heading" variant="headlineLarge" color={kind === 'matched' ? 'primary' : 'onSurface'} isCentered>
           {title}
         </AppText>
         <AppText color="onSurfaceVariant" isCentered>
@@ -89,7 +94,8 @@ export default function HelloResult({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
-  avatars: { flexDirection: 'row' },
+  avatars: { flexDirection: 'row', justifyContent: 'center' },
+  heart: { position: 'absolute', bottom: -spacing.sm, borderWidth: 4, borderRadius: radii.pill },
   avatar: { marginHorizontal: -spacing.md, borderWidth: 4 },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
 });

@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
-import { formatCountdown } from '@/lib/hellos';
+import { formatCountdown } from '@/lib/countdown';
 import type { ColorRole } from '@/theme/colors';
 
 const SIZE = 52;
