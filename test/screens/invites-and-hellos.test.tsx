@@ -1,0 +1,161 @@
+import type { HelloSnapshot } from '@charmade/contract/hellos';
+import type { Invite } from '@charmade/contract/invites';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { MEMBER_ACCOUNT, renderApp } from './render-app';
+import { FakeTransport } from '../fakes/fake-transport';
+
+const HELLO_ID = '00000000-0000-4000-8000-000000000010';
+const HELLO_PATH = `/hellos/${HELLO_ID}`;
+const MAYA = { id: '00000000-0000-4000-8000-000000000011', displayName: 'Maya', thumbnailUrl: null };
+
+const ACTIVE_HELLO: HelloSnapshot = {
+  helloId: HELLO_ID,
+  version: 1,
+  state: 'active',
+  stateEndsAt: '2026-06-15T12:03:00.000Z',
+  serverTime: '2026-06-15T12:00:00.000Z',
+  partnerId: MAYA.id,
+  partner: MAYA,
+  decision: null,
+  conversationId: null,
+  gameId: null,
+};
+
+const DECIDING_HELLO: HelloSnapshot = {
+  ...ACTIVE_HELLO,
+  version: 2,
+  state: 'deciding',
+  stateEndsAt: '2026-06-15T12:03:30.000Z',
+  serverTime: '2026-06-15T12:03:00.000Z',
+  decision: { ownChoice: null, outcome: 'pending' },
+};
+
+const INVITE: Invite = {
+  id: '00000000-0000-4000-8000-000000000012',
+  kind: 'hello',
+  state: 'pending',
+  direction: 'received',
+  partner: MAYA,
+  conversationId: null,
+  helloId: null,
+  gameId: null,
+  expiresAt: '2026-06-15T12:01:00.000Z',
+  serverTime: '2026-06-15T12:00:00.000Z',
+};
+
+function createTransport(hello = ACTIVE_HELLO): FakeTransport {
+  return new FakeTransport()
+    .setReply(`GET ${HELLO_PATH}`, hello)
+    .setReply(`GET ${HELLO_PATH}/messages`, { items: [], nextCursor: null });
+}
+
+async function renderInviteSheet(): Promise<FakeTransport> {
+  const transport = createTransport().setReply('GET /invites', { items: [INVITE], nextCursor: null });
+  renderApp('/profile', { transport });
+  await screen.findByText('Maya wants to say Hello');
+  return transport;
+}
+
+async function renderActiveHello(hello = ACTIVE_HELLO): Promise<FakeTransport> {
+  const transport = createTransport(hello);
+  renderApp('/profile', { transport, account: { ...MEMBER_ACCOUNT, activeHelloId: HELLO_ID } });
+  await screen.findByRole('button', { name: 'Leave Hello' });
+  return transport;
+}
+
+async function reconnectSocket({ socket }: FakeTransport): Promise<void> {
+  await act(async () => socket.disconnect());
+  await act(async () => socket.connect());
+}
+
+describe('the Invite sheet', () => {
+  it('opens the Hello from the reply to Accept, without any event', async () => {
+    const transport = await renderInviteSheet();
+    transport.setReply(`POST /invites/${INVITE.id}/accept`, { ...INVITE, state: 'accepted', helloId: HELLO_ID });
+    transport.setReply('GET /me', { ...MEMBER_ACCOUNT, activeHelloId: HELLO_ID });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Accept' }));
+
+    expect(await screen.findByText('Say hi to Maya')).toBeOnTheScreen();
+  });
+
+  it('stays open and shows the error when Accept fails', async () => {
+    await renderInviteSheet();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Accept' }));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent("Can't connect");
+    expect(screen.getByRole('button', { name: 'Accept' })).toBeEnabled();
+  });
+
+  it('closes when the sender cancels', async () => {
+    const { socket } = await renderInviteSheet();
+
+    act(() => socket.emitServerEvent('invite:state', { ...INVITE, state: 'cancelled' }));
+
+    await waitFor(() => expect(screen.queryByText('Maya wants to say Hello')).not.toBeOnTheScreen());
+  });
+
+  it('catches up after a reconnect', async () => {
+    const transport = await renderInviteSheet();
+    transport.setReply('GET /invites', { items: [{ ...INVITE, id: HELLO_ID, kind: 'game' }], nextCursor: null });
+
+    await reconnectSocket(transport);
+
+    expect(await screen.findByText('Maya wants to play charades')).toBeOnTheScreen();
+  });
+
+  it('waits until a Hello has ended', async () => {
+    const { socket } = await renderActiveHello();
+
+    act(() => socket.emitServerEvent('invite:state', INVITE));
+    act(() => socket.emitServerEvent('hello:state', DECIDING_HELLO));
+
+    await screen.findByText('Keep talking?');
+    expect(screen.queryByText('Maya wants to say Hello')).not.toBeOnTheScreen();
+    act(() => socket.emitServerEvent('hello:state', { ...ACTIVE_HELLO, version: 4, state: 'closed' }));
+    expect(await screen.findByText('Maya wants to say Hello')).toBeOnTheScreen();
+  });
+});
+
+describe('the Hello screen', () => {
+  it("counts down on the server's clock", async () => {
+    await renderActiveHello({ ...ACTIVE_HELLO, serverTime: '2026-06-15T12:01:01.000Z' });
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/^1:5\d$/);
+  });
+
+  it('fetches the choice when the countdown runs out and no event arrives', async () => {
+    const transport = await renderActiveHello({ ...ACTIVE_HELLO, serverTime: '2026-06-15T12:02:58.000Z' });
+    transport.setReply(`GET ${HELLO_PATH}`, DECIDING_HELLO);
+
+    await act(() => jest.advanceTimersByTimeAsync(3_000));
+
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+  });
+
+  it('keeps the text of a late message in the input', async () => {
+    const { socket } = await renderActiveHello();
+    const refusal = { ok: false, code: 'hello_ended', message: 'Your three minutes are up.' };
+    socket.setAcknowledgement('hello:send-message', refusal);
+    fireEvent.changeText(screen.getByLabelText('Message'), 'One more thing');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Your three minutes are up.');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('One more thing');
+  });
+
+  it('does not pull back a member who has left', async () => {
+    const transport = await renderActiveHello();
+    fireEvent.press(screen.getByRole('button', { name: 'Leave Hello' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Leave' }));
+    await screen.findByRole('tab', { name: 'Profile' });
+
+    await reconnectSocket(transport);
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+    expect(screen.getByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
+  });
+});
