@@ -7,7 +7,7 @@ import { createEventDispatcher } from './dispatcher';
 import { listenForEvents } from './event-queue';
 import { createPostgresAdapter } from './postgres-adapter';
 import { getUserRoom } from '../adapters/emitter';
-import { authorizeToken } from '../services/access';
+import { authorizeToken, authorizeUser } from '../services/access';
 import type { ServiceContext } from '../services/context';
 import { resolveApiError } from '../services/errors';
 import { startPresenceTracker } from '../services/presence';
@@ -46,6 +46,8 @@ export function serveSockets(io: Server, context: ServiceContext): () => Promise
   io.on('connection', (socket) => {
     const userId: string = socket.data.userId;
     void socket.join(getUserRoom(userId));
+    // A status change since the handshake could not find this socket in its room.
+    authorizeUser(context, userId, 'adult').catch(() => socket.disconnect(true));
     presence.addConnection({ socketId: socket.id, userId });
     socket.on('disconnect', () => presence.removeConnection(socket.id));
     listenForEvents(socket, userId, context.clock, dispatchEvent);
