@@ -5,7 +5,7 @@ import { preferencesSchema } from './preferences';
 import { idSchema, timestampSchema } from './primitives';
 import { ownProfileSchema } from './profiles';
 
-export const accountStatusSchema = z.enum(['active', ...blockedStatusSchema.options, 'deleted']);
+const accountStatusSchema = z.enum(['active', ...blockedStatusSchema.options, 'deleted']);
 export type AccountStatus = z.infer<typeof accountStatusSchema>;
 
 /** The signed-in user's own account: the reply of `GET /me`. */

@@ -6,7 +6,7 @@ import { createSession } from '../server/src/services/sessions';
 
 type ServerWithInbox = Pick<TestServer, 'url' | 'inbox'>;
 
-export interface TestSession extends SessionTokens {
+interface TestSession extends SessionTokens {
   sendRequest(method: HttpMethod, path: string, body?: unknown): Promise<HttpReply>;
 }
 
