@@ -1,3 +1,4 @@
+import { clampNumber } from '@/lib/numbers';
 import { spacing } from '@/theme/tokens';
 
 export const PHOTO_GRID_GAP = spacing.sm;
@@ -28,7 +29,7 @@ export function calculateTilePosition(index: number, { width, height }: TileSize
 }
 
 function findNearestCell(offset: number, cellSize: number, cellCount: number): number {
-  return Math.min(Math.max(Math.round(offset / (cellSize + PHOTO_GRID_GAP)), 0), cellCount - 1);
+  return clampNumber(Math.round(offset / (cellSize + PHOTO_GRID_GAP)), 0, cellCount - 1);
 }
 
 /** Returns the index at which a tile that was dragged to `position` is dropped. */

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp } from 'react-native-reanimated';
 
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { clampNumber } from '@/lib/numbers';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 
 const THUMB_SIZE = 28;
@@ -44,7 +44,7 @@ export default function ValueSlider({
 
   function moveThumb({ x }: { x: number }): void {
     const { min, max, value, onChange } = thumbs.find(({ label }) => label === draggedThumbLabel) ?? findNearerThumb(x);
-    const newValue = clamp(Math.round(toValue(x) / step) * step, min, max);
+    const newValue = clampNumber(Math.round(toValue(x) / step) * step, min, max);
     if (newValue !== value) onChange(newValue);
   }
 
@@ -87,7 +87,7 @@ export default function ValueSlider({
               aria-valuetext={valueText}
               accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
               onAccessibilityAction={({ nativeEvent }) =>
-                onChange(clamp(nativeEvent.actionName === 'increment' ? value + step : value - step, min, max))
+                onChange(clampNumber(nativeEvent.actionName === 'increment' ? value + step : value - step, min, max))
               }
               style={[styles.thumbTarget, { left: `${toPercentage(value)}%` }]}
             >
