@@ -3,7 +3,7 @@ import { addHours, min as findEarliestDate, startOfHour } from 'date-fns';
 
 import type { Bot } from './bot';
 import type { Job } from '../../server/src/jobs/scheduler';
-import { findRushPartnerId, listQueuedUserIds } from '../../server/src/repositories/rush-dates';
+import { findRushPartnerId, listQueuedUsers } from '../../server/src/repositories/rush-dates';
 import { insertRushSession, listSessionsEndingAfter } from '../../server/src/repositories/rush-sessions';
 import type { ServiceContext } from '../../server/src/services/context';
 
@@ -47,7 +47,7 @@ export function createRushJob(bots: Bot[]): Job {
 
   async function attendRush(context: ServiceContext): Promise<void> {
     const sessionId = await ensureOpenSession(context);
-    const queue = await listQueuedUserIds(context.pool, sessionId);
+    const queue = (await listQueuedUsers(context.pool, sessionId)).map(({ id }) => id);
     // Waiting for a second run gives two people the time to be paired with each other.
     for (const userId of queue.filter((queuedId) => previousQueue.includes(queuedId))) {
       const unpairedBot = botsById.get(userId);
