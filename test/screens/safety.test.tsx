@@ -116,7 +116,7 @@ it('removes an unblocked user from Blocked users', async () => {
   await pressButton('Unblock Maya');
   transport.setReply('GET /blocks', EMPTY_PAGE);
 
-  await pressButton('Unblock');
+  fireEvent.press(await screen.findByLabelText('Unblock'));
 
   expect(await screen.findByText("You haven't blocked anyone")).toBeOnTheScreen();
 });
