@@ -44,7 +44,7 @@ ALTER TABLE profiles
   ADD COLUMN date_of_birth date NOT NULL,
   ADD COLUMN earth cube NOT NULL,
   ADD COLUMN sequence_number integer GENERATED ALWAYS AS IDENTITY;
-CREATE INDEX profiles_discovery ON profiles (city_id, sequence_number DESC, date_of_birth) WHERE NOT is_paused;
+CREATE INDEX profiles_discovery ON profiles (city_id, sequence_number DESC, date_of_birth, gender) WHERE NOT is_paused;
 
 -- The cities that have had members, with the span of their birth years. A span never shrinks:
 -- discovery uses it only to skip the cities where nobody can fit.

@@ -38,6 +38,8 @@ export function listCandidateRows(
      bounds AS MATERIALIZED (
        SELECT cube_enlarge(earth, max_km, 3) AS box,
               int4range(current_year - age_max - 1, current_year - age_min + 1, '[]') AS birth_years,
+              (SELECT min(gender) FROM unnest(genders) AS gender) AS first_gender,
+              (SELECT max(gender) FROM unnest(genders) AS gender) AS last_gender,
               coalesce((SELECT cities.earth <-> viewer.earth FROM cities WHERE id = $4), -1) AS cursor_distance
        FROM viewer, CAST(date_part('year', $2::timestamptz AT TIME ZONE 'UTC') AS integer) AS current_year
      )
@@ -48,6 +50,8 @@ export function listCandidateRows(
          SELECT * FROM list_candidates(viewer, $2)
          WHERE city_id = spans.city_id
            AND sequence_number < CASE WHEN spans.city_id = $4 THEN $5 ELSE 2147483647 END
+           -- An ordered index scan can check a range, but not the filter's own list of genders.
+           AND gender BETWEEN bounds.first_gender AND bounds.last_gender
          ORDER BY sequence_number DESC
          LIMIT $3
        ) AS candidates
