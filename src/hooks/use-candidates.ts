@@ -67,7 +67,6 @@ export function useDiscoverySuggestions(): DiscoverySuggestions | undefined {
     queryFn: () => getDiscoverySuggestions(api),
     enabled: isEnabled,
     staleTime: 0,
-    gcTime: 0,
   }).data;
 }
 
@@ -94,6 +93,5 @@ export function useUserProfile(userId: string): UseQueryResult<UserProfile> {
       return candidate && { ...candidate, ownLikeKind: null, conversationId: null };
     },
     staleTime: 0,
-    gcTime: 0,
   });
 }

@@ -1,9 +1,10 @@
 import type { Photo } from '@charmade/contract/photos';
 import { selectionAsync } from 'expo-haptics';
 import { type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import ProfilePhoto from '@/components/discovery/profile-photo';
+import TapArea from '@/components/discovery/tap-area';
 import { usePhotoPrefetch } from '@/hooks/use-photo-prefetch';
 import { mediaColors, radii, spacing } from '@/theme/tokens';
 
@@ -21,20 +22,9 @@ export default function PhotoPager({
   const nextPhoto = photos[photoIndex + 1];
   usePhotoPrefetch(nextPhoto ? [nextPhoto.url] : []);
 
-  function renderPageButton(label: string, indexOffset: number): ReactNode {
-    const targetIndex = (photoIndex + indexOffset + photos.length) % photos.length;
-    return (
-      <Pressable
-        role="button"
-        aria-label={label}
-        disabled={isDisabled}
-        onPress={() => {
-          setSelectedIndex(targetIndex);
-          void selectionAsync();
-        }}
-        style={styles.pageButton}
-      />
-    );
+  function showAdjacentPhoto(indexOffset: number): void {
+    setSelectedIndex((photoIndex + indexOffset + photos.length) % photos.length);
+    void selectionAsync();
   }
 
   return (
@@ -42,8 +32,8 @@ export default function PhotoPager({
       <ProfilePhoto url={photo?.url} placeholderUrl={photo?.thumbnailUrl} />
       {photos.length > 1 && (
         <>
-          {renderPageButton('Previous photo', -1)}
-          {renderPageButton('Next photo', 1)}
+          <TapArea label="Previous photo" isDisabled={isDisabled} onTap={() => showAdjacentPhoto(-1)} />
+          <TapArea label="Next photo" isDisabled={isDisabled} onTap={() => showAdjacentPhoto(1)} />
           <View accessible role="img" aria-label={`Photo ${photoIndex + 1} of ${photos.length}`} style={styles.bars}>
             {photos.map(({ id }, index) => (
               <View key={id} style={[styles.bar, index !== photoIndex && styles.inactiveBar]} />
@@ -57,7 +47,6 @@ export default function PhotoPager({
 
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row' },
-  pageButton: { flex: 1 },
   bars: {
     position: 'absolute',
     top: spacing.md,

@@ -16,7 +16,7 @@ import { radii, spacing } from '@/theme/tokens';
 const PHOTO_HEIGHT_RATIO = 0.52;
 const MAX_LARGE_NAME_LENGTH = 16;
 
-/** The scrolling body of a full profile. `children` follows the interests. */
+/** The scrolling body of a full profile. `children` comes before the bio. */
 export default function ProfileDetails({ profile, children }: { profile: Candidate; children: ReactNode }): ReactNode {
   const { colors } = useAppTheme();
   const { height } = useWindowDimensions();
@@ -48,6 +48,7 @@ export default function ProfileDetails({ profile, children }: { profile: Candida
         {renderFact('map-marker-outline', formatLocation(profile))}
         {renderFact('account-outline', GENDER_LABELS[profile.gender])}
       </View>
+      {children}
       {profile.bio ? <AppText style={styles.section}>{profile.bio}</AppText> : null}
       {profile.interests.length > 0 && (
         <View style={[styles.section, styles.interests]}>
@@ -57,7 +58,6 @@ export default function ProfileDetails({ profile, children }: { profile: Candida
           <InterestTags interests={profile.interests} />
         </View>
       )}
-      {children}
     </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import type { LikeKind } from '@charmade/contract/likes';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import OverlayText from '@/components/discovery/overlay-text';
 import { SWIPE_THRESHOLD_RATIO } from '@/lib/swipe-gesture';
@@ -11,7 +11,9 @@ import { mediaColors, radii, spacing } from '@/theme/tokens';
 export default function SwipeStamp({ kind, offsetX }: { kind: LikeKind; offsetX: SharedValue<number> }): ReactNode {
   const { width } = useWindowDimensions();
   const thresholdX = width * SWIPE_THRESHOLD_RATIO * (kind === 'like' ? 1 : -1);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: clamp(offsetX.get() / thresholdX, 0, 1) }));
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(offsetX.get() / thresholdX, [0.15, 1], [0, 1], 'clamp'),
+  }));
   return (
     <Animated.View aria-hidden testID={`${kind}-stamp`} style={[styles.stamp, styles[kind], fadeStyle]}>
       <OverlayText variant="headlineLarge">{kind === 'like' ? 'LIKE' : 'PASS'}</OverlayText>
