@@ -61,7 +61,7 @@ JOIN matches ON matches.id = conversations.match_id
 JOIN users AS partner ON partner.id = own.partner_id;
 
 -- Locks both users in id order, then reads the conversation. Each statement of a function takes a new
--- snapshot, so the result reflects a block that held the locks, at no extra round trip.
+-- snapshot, so the result reflects a block or a deletion that held the locks, at no extra round trip.
 CREATE FUNCTION lock_member_conversation(conversation uuid, viewer uuid) RETURNS SETOF member_conversations
 LANGUAGE plpgsql ROWS 1 AS $$
 BEGIN
@@ -71,7 +71,10 @@ BEGIN
   ORDER BY users.id
   FOR NO KEY UPDATE OF users;
 
-  RETURN QUERY SELECT * FROM member_conversations WHERE id = conversation AND user_id = viewer;
+  RETURN QUERY
+  SELECT * FROM member_conversations
+  WHERE id = conversation AND user_id = viewer
+    AND EXISTS (SELECT FROM users WHERE users.id = viewer AND status = 'active');
 END
 $$;
 

@@ -132,6 +132,16 @@ describe('a text message', () => {
     expect(await server.queryRows('SELECT id FROM messages')).toEqual([]);
   });
 
+  it("loses to its sender's suspension that holds the locks first", async () => {
+    const { sender, senderSocket, message } = await connectPair();
+
+    await raceWithLock(sender.id, [() => senderSocket.sendEvent('message:send', message)], (db) =>
+      executeStatement(db, "UPDATE users SET status = 'suspended' WHERE id = $1", [sender.id]),
+    );
+
+    expect(await server.queryRows('SELECT id FROM messages')).toEqual([]);
+  });
+
   it('gets a sequence without gaps when both members send at once', async () => {
     const { firstUser, secondUser, conversationId } = await createMatchedPair(server);
     const senders = [firstUser, secondUser, firstUser, secondUser, firstUser, secondUser];
