@@ -7,6 +7,7 @@ import { parseCityQuery } from '../lib/city-search';
 import { analyzeCities, insertCities, insertCityImport, listMatchingCities } from '../repositories/cities';
 import { runInTransaction } from '../repositories/database';
 
+const IMPORT_BATCH_SIZE = 5_000;
 const MAX_RESULT_COUNT = 25;
 
 /** Imports the gazetteer once. A process that starts during the import waits for it. */
@@ -15,7 +16,9 @@ export function importCities(context: ServiceContext): Promise<void> {
     const isFirstImport = await insertCityImport(db, GAZETTEER_VERSION);
     if (!isFirstImport) return;
     const cities = readGazetteer();
-    await insertCities(db, cities);
+    for (let offset = 0; offset < cities.length; offset += IMPORT_BATCH_SIZE) {
+      await insertCities(db, cities.slice(offset, offset + IMPORT_BATCH_SIZE));
+    }
     await analyzeCities(db);
     db.afterCommit(() => context.logger.info({ cityCount: cities.length }, 'gazetteer imported'));
   });
