@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { JSHandle, Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
 import { createGameInPhase, type GameFixture } from './games';
@@ -27,9 +27,9 @@ async function recordCapturedTracks(page: Page): Promise<() => Promise<string[]>
     );
 }
 
-/** Records the page's peer connections. The returned function tells whether the latest one plays its audio. */
-async function recordPartnerAudio(page: Page): Promise<() => Promise<boolean | undefined>> {
-  const connectionsHandle = await page.evaluateHandle(() => {
+/** Records each peer connection that the page creates from now on. */
+function recordConnections(page: Page): Promise<JSHandle<RTCPeerConnection[]>> {
+  return page.evaluateHandle(() => {
     const connections: RTCPeerConnection[] = [];
     window.RTCPeerConnection = class extends RTCPeerConnection {
       constructor(configuration?: RTCConfiguration) {
@@ -39,11 +39,6 @@ async function recordPartnerAudio(page: Page): Promise<() => Promise<boolean | u
     };
     return connections;
   });
-  return () =>
-    connectionsHandle.evaluate((connections) => {
-      const receivers = connections.at(-1)?.getReceivers();
-      return receivers?.find(({ track }) => track.kind === 'audio')?.track.enabled;
-    });
 }
 
 const CAPTURE_ENDINGS: Record<string, (context: GameFixture & { page: Page; server: TestServer }) => Promise<unknown>> =
@@ -113,7 +108,11 @@ test('a denied camera stays off, and the app links to Settings', async ({ server
 test('the safety button hides and mutes the partner until Show again', async ({ server, openApp }) => {
   const { game, maya, sam, path } = await createGameInPhase(server, 'waiting');
   const [mayaPage, samPage] = await Promise.all([openApp(maya, { path }), openApp(sam, { path })]);
-  const isSamAudible = await recordPartnerAudio(mayaPage);
+  const connections = await recordConnections(mayaPage);
+  const isSamAudible = () =>
+    connections.evaluate(
+      ([connection]) => connection?.getReceivers().find(({ track }) => track.kind === 'audio')?.track.enabled,
+    );
   await turnOnDevice(samPage, 'Camera');
   await game.playUntil('acting');
   await expectIncomingFrames(mayaPage, 'Sam');
@@ -126,4 +125,18 @@ test('the safety button hides and mutes the partner until Show again', async ({ 
   await clickButton(mayaPage, 'Show again');
   await expectIncomingFrames(mayaPage, 'Sam');
   expect(await isSamAudible()).toBe(true);
+});
+
+test('both players cap their video bitrate and keep the frame rate', async ({ server, openApp }) => {
+  const { game, maya, sam, path } = await createGameInPhase(server, 'waiting');
+  const pages = await Promise.all([openApp(maya, { path }), openApp(sam, { path })]);
+  const connectionsByPage = await Promise.all(pages.map(recordConnections));
+
+  await game.playUntil('ready');
+
+  for (const connections of connectionsByPage) {
+    await expect
+      .poll(() => connections.evaluate(([connection]) => connection?.getSenders()[1]?.getParameters()))
+      .toMatchObject({ encodings: [{ maxBitrate: 900_000 }], degradationPreference: 'maintain-framerate' });
+  }
 });

@@ -112,17 +112,26 @@ export class WebRtcVideoRoom implements VideoRoom {
     this.sessionId = null;
   }
 
-  private openLink(session: SignalingSession, { isOfferer, iceConfiguration }: RoomAccess): void {
+  private openLink(session: SignalingSession, access: RoomAccess): void {
     this.closeLink();
     this.startConnectTimer();
-    this.link = new PeerLink({
+    try {
+      this.link = this.createLink(session, access);
+    } catch {
+      // `createConnection` throws for a malformed TURN URL. The game goes on without video.
+      this.markFailed();
+    }
+  }
+
+  private createLink(session: SignalingSession, { isOfferer, iceConfiguration }: RoomAccess): PeerLink {
+    return new PeerLink({
       connection: this.primitives.createConnection({ ...iceConfiguration, bundlePolicy: 'max-bundle' }),
       isOfferer,
       getLocalTrack: (kind) => this.captures[kind].getTrack(),
       onLocalNegotiation: (negotiation) => session.updateState({ negotiation }),
       onRemoteTrack: (track) => this.remoteMedia.addTrack(track),
       onConnectionChange: (isConnected) => this.handleConnectionChange(isConnected),
-      onNegotiationError: () => this.store.setState({ connectionStatus: 'failed' }),
+      onNegotiationError: () => this.markFailed(),
     });
   }
 
@@ -161,6 +170,10 @@ export class WebRtcVideoRoom implements VideoRoom {
   private startConnectTimer(): void {
     clearTimeout(this.connectTimer);
     this.store.setState({ connectionStatus: 'connecting' });
-    this.connectTimer = setTimeout(() => this.store.setState({ connectionStatus: 'failed' }), CONNECT_TIMEOUT_MS);
+    this.connectTimer = setTimeout(() => this.markFailed(), CONNECT_TIMEOUT_MS);
+  }
+
+  private markFailed(): void {
+    this.store.setState({ connectionStatus: 'failed' });
   }
 }

@@ -68,8 +68,7 @@ export default function PreCall({
             <AppText
               variant="bodyMedium"
               color={statusColor}
-              numberOfLines={1}
-              ellipsizeMode="middle"
+
               maxFontSizeMultiplier={1.3}
               style={styles.fill}
             >
