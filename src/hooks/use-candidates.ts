@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useAppServices } from '@/hooks/use-app-services';
 import { type UnansweredList, useUnansweredList } from '@/hooks/use-unanswered-list';
@@ -85,13 +85,12 @@ export function useUndoAllPasses(): UseMutationResult<void, Error, void> {
 /** A candidate's profile shows at once, from the list, while the server confirms it. */
 export function useUserProfile(userId: string): UseQueryResult<UserProfile> {
   const { api, queryClient } = useAppServices();
+  // Read once: initial data that appears later would replace the server's refusal.
+  const [candidate] = useState(() => findCachedCandidate(queryClient, userId));
   return useQuery<UserProfile>({
     queryKey: [...PROFILES_QUERY_KEY, userId],
     queryFn: () => getUserProfile(api, userId),
-    initialData() {
-      const candidate = findCachedCandidate(queryClient, userId);
-      return candidate && { ...candidate, ownLikeKind: null, conversationId: null };
-    },
+    initialData: candidate && { ...candidate, ownLikeKind: null, conversationId: null },
     staleTime: 0,
   });
 }

@@ -58,10 +58,12 @@ export function useSwipeGesture({ isTop, entryKind, exitKind, onSwipe }: SwipeOp
   const gesture = Gesture.Pan()
     .enabled(isTop)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       offsetX.set(offsetX.get() + changeX);
       offsetY.set(offsetY.get() + changeY);
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
+      'worklet';
       const kind = isCompleted ? resolveSwipe(translationX, velocityX, width) : null;
       if (!kind) return animateReturn(offsetX, offsetY);
       animateExit(offsetX, kind, width);

@@ -56,11 +56,11 @@ async function saveAnswer(
   }
 
   void queryClient.invalidateQueries({ queryKey: LIKE_ALLOWANCE_QUERY_KEY });
+  showFailure(result.reason, kind);
   // The other user has left or blocked the member, so the card stays away.
   if (hasErrorCode(result.reason, 'profile_not_found')) return setAnswer(id, { kind, isSaved: true });
   setAnswer(id, undefined);
   onReverted?.();
-  showFailure(result.reason, kind);
 }
 
 function returnCard(id: string, entryKind: LikeKind): void {

@@ -1,6 +1,7 @@
 import type { Candidate } from '@charmade/contract/candidates';
 import type { Match } from '@charmade/contract/matches';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { renderApp } from './render-app';
 import { FakeTransport } from '../fakes/fake-transport';
@@ -42,7 +43,7 @@ function createTransport(): FakeTransport {
 
 async function pressControl(label: string): Promise<void> {
   const control = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(control));
+  await act(async () => fireEvent.press(control, { nativeEvent: {} }));
 }
 
 function expectTopCard(text: RegExp): Promise<void> {
@@ -145,5 +146,18 @@ describe('the match screen', () => {
     await pressControl('Close');
 
     expect(await screen.findByText('You and Noor like each other.')).toBeOnTheScreen();
+  });
+
+  it('waits until the member has left a game', async () => {
+    const transport = createTransport();
+    renderApp(`/games/${createId(700)}`, { transport });
+    await screen.findByText("Can't connect");
+
+    await act(async () => transport.socket.emitServerEvent('match:created', createMatch(500, MAYA)));
+    await act(() => jest.runOnlyPendingTimersAsync());
+    expect(screen.queryByText('You and Maya like each other.')).toBeNull();
+    act(() => router.back());
+
+    expect(await screen.findByText('You and Maya like each other.')).toBeOnTheScreen();
   });
 });

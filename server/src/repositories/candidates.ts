@@ -35,6 +35,7 @@ export function listCandidateRows(
        FROM discovery_viewers
        WHERE user_id = $1
      ),
+     -- Wider than the filter, in forms that the indexes can check.
      bounds AS MATERIALIZED (
        SELECT cube_enlarge(earth, max_km, 3) AS box,
               int4range(current_year - age_max - 1, current_year - age_min + 1, '[]') AS birth_years,
@@ -50,7 +51,6 @@ export function listCandidateRows(
          SELECT * FROM list_candidates(viewer, $2)
          WHERE city_id = spans.city_id
            AND sequence_number < CASE WHEN spans.city_id = $4 THEN $5 ELSE 2147483647 END
-           -- An ordered index scan can check a range, but not the filter's own list of genders.
            AND gender BETWEEN bounds.first_gender AND bounds.last_gender
          ORDER BY sequence_number DESC
          LIMIT $3

@@ -8,15 +8,18 @@ import SwipeCard from '@/components/discovery/swipe-card';
 import ErrorState from '@/components/ui/error-state';
 import RoundIconButton from '@/components/ui/round-icon-button';
 import SkeletonBlock from '@/components/ui/skeleton-block';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useUndoLastPass } from '@/hooks/use-answers';
 import { useDeck } from '@/hooks/use-deck';
 import type { UnansweredList } from '@/hooks/use-unanswered-list';
+import { formatNameAndAge } from '@/lib/candidate-text';
 import { radii, spacing } from '@/theme/tokens';
 
 export default function SwipeTab({ candidates }: { candidates: UnansweredList<Candidate> }): ReactNode {
   const { cards, topCandidate, swipeCard } = useDeck(candidates.items);
   const { canUndo, undoLastPass } = useUndoLastPass();
   const isEmpty = cards.length === 0;
+  useAnnouncement(topCandidate ? formatNameAndAge(topCandidate) : null);
 
   if (isEmpty && candidates.error) return <ErrorState error={candidates.error} onRetry={candidates.refresh} />;
   if (isEmpty && !candidates.hasMore) return <NoCandidates />;

@@ -15,8 +15,9 @@ export default function TapArea({
 }): ReactNode {
   const startX = useRef<number>(null);
 
-  function handlePress(event?: GestureResponderEvent): void {
-    const endX = event?.nativeEvent.pageX;
+  function handlePress(event: GestureResponderEvent): void {
+    // A press by keyboard or screen reader has no position.
+    const endX = event.nativeEvent.pageX;
     const isDrag = startX.current && endX && Math.abs(endX - startX.current) > MAX_TAP_DISTANCE;
     startX.current = null;
     if (!isDrag) onTap();

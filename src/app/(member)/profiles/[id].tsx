@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -12,9 +13,11 @@ import ScreenHeader from '@/components/ui/screen-header';
 import { useUserProfile } from '@/hooks/use-candidates';
 import { useGoBack } from '@/hooks/use-go-back';
 import { isUnavailableError } from '@/lib/unavailable-error';
+import { removeCachedCandidate } from '@/stores/discovery-cache';
 
 export default function UserProfileScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const queryClient = useQueryClient();
   const goBack = useGoBack();
   const { data: profile, error, refetch } = useUserProfile(id);
   const [isSafetySheetOpen, setIsSafetySheetOpen] = useState(false);
@@ -41,7 +44,10 @@ export default function UserProfileScreen(): ReactNode {
           isVisible={isSafetySheetOpen}
           target={profile}
           onDismiss={() => setIsSafetySheetOpen(false)}
-          onContactEnded={goBack}
+          onContactEnded={() => {
+            removeCachedCandidate(queryClient, profile.id);
+            goBack();
+          }}
         />
       )}
     </SafeScreen>
