@@ -3,7 +3,7 @@ import { type Acknowledgement, type ClientEventName, clientEvents } from '@charm
 import type { EventHandlers, EventSource } from './event-handlers';
 import { createGameEventHandlers } from './games';
 import { createHelloEventHandlers } from './hellos';
-import { createMessageEventHandlers } from './messages';
+import { createMessageEventHandlers, createMessageLimit } from './messages';
 import { createVideoEventHandlers } from './video';
 import { ApiError } from '../lib/api-error';
 import { assertPayloadSize, validateInput } from '../lib/validation';
@@ -22,10 +22,11 @@ function isClientEventName(name: string): name is ClientEventName {
 
 /** Every socket event passes through the returned function: the guard, then the schema, then the handler. */
 export function createEventDispatcher(context: ServiceContext): EventDispatcher {
+  const messageLimit = createMessageLimit();
   const handlers: EventHandlers<typeof clientEvents> = {
     ...createGameEventHandlers(context),
-    ...createHelloEventHandlers(context),
-    ...createMessageEventHandlers(context),
+    ...createHelloEventHandlers(context, messageLimit),
+    ...createMessageEventHandlers(context, messageLimit),
     ...createVideoEventHandlers(context),
   };
 

@@ -1,13 +1,15 @@
 import type { helloClientEvents } from '@charmade/contract/hellos';
 
 import type { EventHandlers } from './event-handlers';
-import { createMessageLimit } from './messages';
+import type { PerSecondLimit } from '../lib/per-second-limit';
 import type { ServiceContext } from '../services/context';
 import { sendHelloMessage } from '../services/hello-messages';
 import { leaveHello, submitHelloChoice } from '../services/hellos';
 
-export function createHelloEventHandlers(context: ServiceContext): EventHandlers<typeof helloClientEvents> {
-  const messageLimit = createMessageLimit();
+export function createHelloEventHandlers(
+  context: ServiceContext,
+  messageLimit: PerSecondLimit,
+): EventHandlers<typeof helloClientEvents> {
   return {
     async 'hello:send-message'(message, { userId, receivedAt }) {
       await messageLimit.consume(userId, receivedAt);

@@ -12,8 +12,10 @@ export function createMessageLimit(): PerSecondLimit {
   );
 }
 
-export function createMessageEventHandlers(context: ServiceContext): EventHandlers<typeof messageClientEvents> {
-  const messageLimit = createMessageLimit();
+export function createMessageEventHandlers(
+  context: ServiceContext,
+  messageLimit: PerSecondLimit,
+): EventHandlers<typeof messageClientEvents> {
   const typingLimit = createMessageLimit();
   return {
     async 'message:send'(message, { userId, receivedAt }) {

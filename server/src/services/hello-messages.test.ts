@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
 import { sendHelloText, startStrangerHello } from '../../../test/hellos';
+import { createTestMatch } from '../../../test/matches';
 import { setUpTestServer } from '../../../test/server-suite';
 
 const server = await setUpTestServer();
@@ -75,6 +76,21 @@ it('refuses the sixth message in a second', async () => {
   );
 
   expect(acknowledgements.map(({ ok }) => ok)).toEqual([true, true, true, true, true, false]);
+});
+
+it("counts a Hello's messages and a chat's towards one limit", async () => {
+  const { firstUser, secondUser, firstSocket, helloId } = await startStrangerHello(server);
+  const conversationId = await createTestMatch(server, firstUser, secondUser);
+  await Promise.all(Array.from({ length: 5 }, () => sendHelloText(firstSocket, helloId, 'Hi')));
+
+  const acknowledgement = await firstSocket.sendEvent('message:send', {
+    id: randomUUID(),
+    conversationId,
+    kind: 'text',
+    body: 'Hi',
+  });
+
+  expect(acknowledgement).toMatchObject({ ok: false, code: 'rate_limited' });
 });
 
 it('lists no messages once the Hello has closed', async () => {
