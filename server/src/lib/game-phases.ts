@@ -2,7 +2,14 @@ import { ACTING_SECONDS, type GamePhase, READY_SECONDS, RESULT_SECONDS } from '@
 import { CHOICE_SECONDS } from '@charmade/contract/private-choices';
 import { secondsToMilliseconds } from 'date-fns';
 
-import { type Abandonment, type GameState, getStage, type RoundOutcome, updateCurrentRound } from './game-state';
+import {
+  type Abandonment,
+  type GameState,
+  getCurrentRound,
+  getStage,
+  type RoundOutcome,
+  updateCurrentRound,
+} from './game-state';
 import { calculateRoundPoints } from './scoring';
 
 export const RECONNECT_TIMEOUT_MS = 20_000;
@@ -38,6 +45,14 @@ export function endRound(
   const points = outcome === 'correct' ? calculateRoundPoints(remainingSeconds) : 0;
   const result = { outcome, correctGuess, remainingSeconds, points };
   return startPhase(updateCurrentRound(state, { result }), 'result', nowMs, RESULT_SECONDS);
+}
+
+/** Undoes the timeout of a round that was still running at `timeMs`. Returns null in any other state. */
+export function revertRoundTimeout(state: GameState, timeMs: number): GameState | null {
+  if (state.phase !== 'result' || state.phaseEndsAtMs === null) return null;
+  const actingEndsAtMs = state.phaseEndsAtMs - secondsToMilliseconds(RESULT_SECONDS);
+  if (getCurrentRound(state).result?.outcome !== 'timed_out' || timeMs >= actingEndsAtMs) return null;
+  return { ...updateCurrentRound(state, { result: null }), phase: 'acting', phaseEndsAtMs: actingEndsAtMs };
 }
 
 export function startDeciding(state: GameState, nowMs: number): GameState {

@@ -68,6 +68,21 @@ describe('phase deadlines', () => {
     expect(reply).toEqual({ ok: false, code: 'wrong_phase', message: 'This round is over.' });
   });
 
+  it('scores a correct guess that was received in time, although the job ended the round first', async () => {
+    const { game, maya, sam } = await createConnectedGame(server);
+    await game.playUntil('acting');
+    await advanceGameClock(server, 59.999);
+    const source = { userId: sam.id, receivedAt: server.clock.now() };
+    await advanceGameClock(server, 0.1);
+
+    await performGameAction(server.context, source, game.id, { type: 'guess', roundNumber: 1, text: 'Titanic' });
+
+    expect(await game.getSnapshot(maya)).toMatchObject({
+      phase: 'result',
+      roundResults: [{ outcome: 'correct', points: 11 }],
+    });
+  });
+
   it('scores a guess by the time at which it was received, rounded up', async () => {
     const { game, sam } = await createConnectedGame(server);
     await game.playUntil('acting');
