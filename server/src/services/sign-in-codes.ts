@@ -5,6 +5,7 @@ import { subHours, subMinutes } from 'date-fns';
 
 import type { ServiceContext } from './context';
 import { ApiError } from '../lib/api-error';
+import { getIpNetwork } from '../lib/ip-networks';
 import { createKeyedHash } from '../lib/keyed-hash';
 import { createSignInMail } from '../lib/sign-in-mail';
 import { runInTransaction, type Transaction } from '../repositories/database';
@@ -62,7 +63,7 @@ export async function issueSignInCode(
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const requester = {
     recipientHash: hashRecipient(context, request),
-    ipAddressHash: createKeyedHash(context.config.tokenSecret, 'sign-in-ip-address', request.ipAddress),
+    ipAddressHash: createKeyedHash(context.config.tokenSecret, 'sign-in-ip-address', getIpNetwork(request.ipAddress)),
   };
   const codeId = await runInTransaction(context.pool, async (db) => {
     await assertWithinCodeLimits(db, requester, now);
