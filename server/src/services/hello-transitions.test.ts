@@ -1,7 +1,14 @@
 import type { Choice } from '@charmade/contract/private-choices';
 import { describe, expect, it } from 'vitest';
 
-import { sendHelloText, startMatchedHello, startStrangerHello, type TestHello } from '../../../test/hellos';
+import {
+  createStrangers,
+  sendHelloText,
+  startMatchedHello,
+  startStrangerHello,
+  type TestHello,
+} from '../../../test/hellos';
+import { createTestMatch } from '../../../test/matches';
 import { listAllMessages } from '../../../test/messages';
 import { setUpTestServer } from '../../../test/server-suite';
 import type { TestSocket } from '../../../test/sockets';
@@ -99,6 +106,17 @@ describe('between a matched pair', () => {
 
     const { body } = await hello.firstUser.sendRequest('GET', '/conversations');
     expect(body.items).toMatchObject([{ state: testCase.expectedState }]);
+  });
+
+  it('pauses the chat of a pair who matched while the request was pending', async () => {
+    const { firstUser, secondUser } = await createStrangers(server);
+    const invite = await firstUser.sendRequest('POST', '/invites', { kind: 'hello', userId: secondUser.id });
+    await createTestMatch(server, firstUser, secondUser);
+    await secondUser.sendRequest('POST', `/invites/${invite.body.id}/accept`);
+
+    await server.advanceClock(210);
+
+    expect((await firstUser.sendRequest('GET', '/conversations')).body.items).toMatchObject([{ state: 'paused' }]);
   });
 
   it('leaves the chat open after an early end', async () => {

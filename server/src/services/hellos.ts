@@ -18,6 +18,7 @@ import { type Pair, PAIR_INDEXES } from '../lib/pairs';
 import { deleteActiveParticipants } from '../repositories/active-participants';
 import { runInTransaction, type Transaction } from '../repositories/database';
 import { findHelloRow, insertHello } from '../repositories/hellos';
+import { findPairMatch } from '../repositories/matches';
 
 /** Starts a Hello and returns its id. Lock both users first. Throws a 409 when either is busy. */
 export async function createHello(
@@ -27,7 +28,9 @@ export async function createHello(
   conversationId: string | null,
 ): Promise<string> {
   const now = context.clock.now();
-  const hello = await insertHello(db, userIds, conversationId, now, addSeconds(now, HELLO_SECONDS));
+  // Strangers can match while their request is pending.
+  const pairConversationId = conversationId ?? (await findPairMatch(db, userIds))?.conversationId ?? null;
+  const hello = await insertHello(db, userIds, pairConversationId, now, addSeconds(now, HELLO_SECONDS));
   await claimParticipants(db, userIds, { helloId: hello.id });
   announceHello(context, db, hello, PAIR_INDEXES);
   return hello.id;
