@@ -1,5 +1,4 @@
 import { accountSchema, supportContactSchema } from '@charmade/contract/accounts';
-import { emptyReplySchema } from '@charmade/contract/primitives';
 
 import type { RoutePlugin } from './route-plugin';
 import { deleteOwnAccount } from '../services/account-erasure';
@@ -20,13 +19,13 @@ export const accountRoutes: RoutePlugin = async (app, { context }) => {
     {
       config: { access: 'signed_in' },
       schema: {
-        summary: "Deletes the signed-in user's account and erases its data.",
-        response: { 200: emptyReplySchema },
+        summary: "Deletes the signed-in user's account, erases its data, and returns the emptied account.",
+        response: { 200: accountSchema },
       },
     },
     async (request) => {
       await deleteOwnAccount(context, request.userId);
-      return {};
+      return getAccount(context, request.userId);
     },
   );
 

@@ -154,6 +154,14 @@ describe('DELETE /me', () => {
     ]);
   });
 
+  it('replies with the emptied account', async () => {
+    const user = await createTestUser(server);
+
+    const { body } = await user.sendRequest('DELETE', '/me');
+
+    expect(body).toMatchObject({ id: user.id, status: 'deleted', dateOfBirth: null, profile: null, preferences: null });
+  });
+
   it('ends the sessions on other phones', async () => {
     const user = await createTestUser(server);
     const { refreshToken } = await createTestSession(server, user.id);
