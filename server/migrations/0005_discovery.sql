@@ -24,12 +24,13 @@ CREATE TABLE matches (
   user_b uuid NOT NULL REFERENCES users,
   source text NOT NULL CHECK (source IN ('swipe', 'hello', 'game', 'rush')),
   created_at timestamptz NOT NULL,
-  -- Set by a block, an unmatch or a ban. The conversation of an ended Match is ended too.
+  -- Set by a block, an unmatch, a ban or the deletion of both accounts. It ends the conversation too.
   ended_at timestamptz,
   CHECK (user_a < user_b)
 );
 CREATE UNIQUE INDEX matches_one_per_pair ON matches (user_a, user_b) WHERE ended_at IS NULL;
 CREATE INDEX matches_user_b ON matches (user_b) WHERE ended_at IS NULL;
+CREATE INDEX matches_ended_at ON matches (ended_at) WHERE ended_at IS NOT NULL;
 
 -- The Matches whose screen has yet to open for a user.
 CREATE TABLE unseen_matches (

@@ -1,5 +1,6 @@
 import type { Job } from './scheduler';
 import { eraseExpiredAgeLocks } from '../services/age-lock-expiry';
+import { deleteOldConversations } from '../services/conversation-cleanup';
 import { deleteOldEvidence } from '../services/evidence-cleanup';
 import { deleteOldGames, deleteOldRushSessions } from '../services/game-cleanup';
 import { deleteOldHellosAndInvites } from '../services/hello-cleanup';
@@ -10,6 +11,7 @@ const CLEANUP_INTERVAL_MS = 5 * 60 * 1000;
 
 export const cleanupJobs: Job[] = [
   deleteExpiredCredentials,
+  deleteOldConversations,
   deleteOldEvidence,
   deleteOldGames,
   deleteOldHellosAndInvites,

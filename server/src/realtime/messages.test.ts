@@ -224,6 +224,15 @@ describe('a photo message', () => {
     expect(await fetchPhotoStatus(photoUrl)).toBe(404);
   });
 
+  it('does not load again after an unblock', async () => {
+    const { sender, recipient, photoUrl } = await sendPhoto();
+    await sender.sendRequest('PUT', `/blocks/${recipient.id}`);
+
+    await sender.sendRequest('DELETE', `/blocks/${recipient.id}`);
+
+    expect(await fetchPhotoStatus(photoUrl)).toBe(404);
+  });
+
   it("cannot hold another member's photo", async () => {
     const { recipientSocket, conversationId, photoId } = await sendPhoto();
 

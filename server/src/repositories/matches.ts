@@ -74,6 +74,35 @@ export function markMatchesEnded(
   );
 }
 
+export async function endMatchesWithDeletedUsers(db: Queryable, userId: string, now: Date): Promise<void> {
+  await executeStatement(
+    db,
+    `UPDATE matches SET ended_at = $2
+     WHERE ended_at IS NULL AND $1 IN (user_a, user_b)
+       AND (SELECT status FROM users WHERE id = CASE $1 WHEN user_a THEN user_b ELSE user_a END) = 'deleted'`,
+    [userId, now],
+  );
+}
+
+/** Deletes up to `limit` Matches with their conversations and messages. Returns the ids of the photos in those. */
+export async function deleteMatchesEndedBefore(db: Queryable, cutoff: Date, limit: number): Promise<string[]> {
+  const rows = await queryRows<{ photoId: string }>(
+    db,
+    `WITH deleted_matches AS (
+       DELETE FROM matches
+       WHERE id = ANY(ARRAY(SELECT id FROM matches WHERE ended_at <= $1 LIMIT $2 FOR UPDATE SKIP LOCKED))
+       RETURNING id
+     )
+     SELECT photo_id AS "photoId"
+     FROM deleted_matches
+     JOIN conversations ON match_id = deleted_matches.id
+     JOIN messages ON conversation_id = conversations.id
+     WHERE photo_id IS NOT NULL`,
+    [cutoff, limit],
+  );
+  return rows.map(({ photoId }) => photoId);
+}
+
 export async function insertUnseenMatch(db: Queryable, matchId: string, userIds: string[]): Promise<void> {
   await executeStatement(db, 'INSERT INTO unseen_matches (match_id, user_id) SELECT $1, unnest($2::uuid[])', [
     matchId,

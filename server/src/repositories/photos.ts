@@ -13,7 +13,7 @@ export async function insertUnusedPhoto(db: Queryable, photoId: string, ownerId:
   ]);
 }
 
-/** Finds the photo if an active viewer can see its owner. Only the owner sees an unused photo. */
+/** Finds the photo if an active viewer owns it, or can see its owner and the profile or conversation that shows it. */
 export function findVisiblePhoto(db: Queryable, viewerId: string, photoId: string): Promise<{ id: string } | null> {
   return queryOptionalRow<{ id: string }>(
     db,
@@ -21,7 +21,11 @@ export function findVisiblePhoto(db: Queryable, viewerId: string, photoId: strin
      FROM photos
      JOIN list_visible_users($1) AS owners ON owners.id = owner_id
      JOIN users AS viewers ON viewers.id = $1 AND viewers.status = 'active'
-     WHERE photos.id = $2 AND (unused_since IS NULL OR owner_id = $1)`,
+     WHERE photos.id = $2
+       AND (owner_id = $1
+            OR (SELECT $2 = ANY(photo_ids) FROM profiles WHERE user_id = owner_id)
+            OR EXISTS (SELECT FROM messages JOIN member_conversations AS own ON own.id = conversation_id
+                       WHERE photo_id = $2 AND own.user_id = $1 AND own.state <> 'ended'))`,
     [viewerId, photoId],
   );
 }
@@ -42,6 +46,18 @@ export async function markProfilePhotosUnused(db: Queryable, ownerId: string, no
      WHERE profiles.user_id = $1 AND photos.id = ANY(photo_ids)
        AND NOT EXISTS (SELECT FROM messages WHERE photo_id = photos.id)`,
     [ownerId, now],
+  );
+}
+
+/** Marks those of `photoIds` that no profile and no message shows. */
+export async function markOrphanedPhotosUnused(db: Queryable, photoIds: string[], unusedSince: Date): Promise<void> {
+  await executeStatement(
+    db,
+    `UPDATE photos SET unused_since = $2
+     WHERE id = ANY($1)
+       AND NOT EXISTS (SELECT FROM profiles WHERE user_id = owner_id AND photos.id = ANY(photo_ids))
+       AND NOT EXISTS (SELECT FROM messages WHERE photo_id = photos.id)`,
+    [photoIds, unusedSince],
   );
 }
 

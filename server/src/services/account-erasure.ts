@@ -12,6 +12,7 @@ import {
   listDenylistReasons,
 } from '../repositories/denylist';
 import { deleteDiscoveryData } from '../repositories/likes';
+import { endMatchesWithDeletedUsers } from '../repositories/matches';
 import { hasOpenReport } from '../repositories/reports';
 import { lockUser, lockUsers, type UserRow } from '../repositories/users';
 
@@ -23,6 +24,8 @@ export async function eraseAccount(context: ServiceContext, db: Transaction, use
   await deleteDiscoveryData(db, userId);
   db.afterCommit(() => context.emitter.disconnectUser(userId));
   await endSharedActivity(context, db, { userId, partnerId: null }, { keepsMatches: true });
+  // A conversation with no reader left starts its retention period.
+  await endMatchesWithDeletedUsers(db, userId, context.clock.now());
   await deleteUserPhotos(context, db, userId);
 }
 
