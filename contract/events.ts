@@ -8,6 +8,7 @@ import { inviteServerEvents } from './invites';
 import { matchServerEvents } from './matches';
 import { messageClientEvents, messageServerEvents } from './messages';
 import { notificationServerEvents } from './notifications';
+import { emptyReplySchema } from './primitives';
 import { rushServerEvents } from './rush';
 import { videoClientEvents, videoServerEvents } from './video';
 
@@ -25,6 +26,8 @@ export const serverEvents = {
   ...notificationServerEvents,
   ...rushServerEvents,
   ...videoServerEvents,
+  /** Events from other server processes may have been lost, so the client catches up as after a reconnect. */
+  'events:lost': emptyReplySchema,
 };
 
 export type ClientEventName = keyof typeof clientEvents;

@@ -26,9 +26,10 @@ export function useSocketEvent<Name extends ServerEventName>(
   useEffect(() => socket.subscribeToEvent(name, (payload) => handleEvent(payload)), [socket, name]);
 }
 
-/** Calls `onConnect` after each connect and reconnect, so the caller can fetch what it missed. */
+/** Calls `onConnect` after each connect, and when the server has lost events, so the caller can fetch what it missed. */
 export function useOnSocketConnect(onConnect: () => void): void {
   const { socket } = useAppServices();
   const handleConnect = useEffectEvent(onConnect);
   useEffect(() => socket.subscribeToConnection(() => socket.isConnected() && handleConnect()), [socket]);
+  useSocketEvent('events:lost', () => onConnect());
 }

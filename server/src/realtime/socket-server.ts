@@ -31,7 +31,7 @@ export function createSocketServer(httpServer: HttpServer): Server {
 export function serveSockets(io: Server, context: ServiceContext): () => Promise<void> {
   const dispatchEvent = createEventDispatcher(context);
   const presence = startPresenceTracker(context);
-  io.adapter(createPostgresAdapter(context.pool, context.logger));
+  io.adapter(createPostgresAdapter(context.pool, context.logger, () => io.local.emit('events:lost', {})));
 
   io.use(async (socket, next) => {
     try {
