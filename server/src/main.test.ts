@@ -3,20 +3,14 @@ import path from 'node:path';
 
 import { afterAll, describe, expect, it } from 'vitest';
 
-import { GAZETTEER_VERSION } from './adapters/gazetteer';
-import { insertCityImport } from './repositories/cities';
+import { setUpFixtureServer } from '../../test/faults/fixture-server';
 import { getSharedSettings, spawnServerProcess } from '../../test/faults/server-process';
 import { sendRequest } from '../../test/http';
-import { setUpTestServer } from '../../test/server-suite';
 import { requestSignInCode, signInByEmail } from '../../test/sessions';
 
 const DEV_DIRECTORY = path.resolve(import.meta.dirname, '../../dev');
 
-// It only lends its database, inbox and photo directory to the production process.
-const testServer = await setUpTestServer();
-// Marks the gazetteer as imported, which would otherwise take seconds.
-await insertCityImport(testServer.context.pool, GAZETTEER_VERSION);
-
+const testServer = await setUpFixtureServer();
 const settings = getSharedSettings(testServer);
 const serverProcess = await spawnServerProcess(settings);
 afterAll(() => serverProcess.stop());

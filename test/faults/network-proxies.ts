@@ -13,10 +13,16 @@ export interface NetworkProxy {
   stop(): void;
 }
 
+export interface TcpProxy extends NetworkProxy {
+  /** Closes every connection, and sends new ones to `port`. */
+  redirectTo(port: number): void;
+}
+
 /** While suspended it holds all data and delivers it on resume, as TCP's retransmission would. */
-export async function startTcpProxy(targetPort: number): Promise<NetworkProxy> {
+export async function startTcpProxy(targetPort: number, targetHost = LOOPBACK_HOST): Promise<TcpProxy> {
   const events = new EventEmitter().setMaxListeners(0);
   const sockets = new Set<Socket>();
+  let currentPort = targetPort;
   let isSuspended = false;
 
   async function* delayWhileSuspended(chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
@@ -32,7 +38,7 @@ export async function startTcpProxy(targetPort: number): Promise<NetworkProxy> {
   }
 
   const listener = createServer((client) => {
-    const upstream = connect(targetPort, LOOPBACK_HOST);
+    const upstream = connect(currentPort, targetHost);
     forwardData(client, upstream);
     forwardData(upstream, client);
   });
@@ -44,6 +50,10 @@ export async function startTcpProxy(targetPort: number): Promise<NetworkProxy> {
     resume() {
       isSuspended = false;
       events.emit('resume');
+    },
+    redirectTo(port) {
+      currentPort = port;
+      for (const socket of sockets) socket.destroy();
     },
     stop() {
       listener.close();

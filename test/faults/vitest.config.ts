@@ -1,6 +1,9 @@
 import { defineConfig } from 'vitest/config';
 
+import rootConfig from '../../vitest.config.ts';
+
 export default defineConfig({
+  resolve: rootConfig.resolve,
   test: {
     include: ['test/faults/**/*.test.ts'],
     // These tests race real deadlines, so one file must not slow another.
