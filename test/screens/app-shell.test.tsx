@@ -30,3 +30,49 @@ it('asks for an update when the server refuses the app version', async () => {
 
   expect(await screen.findByText('Time for an update')).toBeOnTheScreen();
 });
+
+it('recovers from a crash in a screen with Try again', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  let shouldThrow = true;
+  function CrashingAdSlot(): null {
+    if (shouldThrow) throw new Error('The ad slot failed to render');
+    return null;
+  }
+  const transport = new FakeTransport().setReply('GET /conversations', { items: [], nextCursor: null });
+  renderApp('/chats', { transport, AdSlot: CrashingAdSlot });
+  await screen.findByText('Something went wrong on this screen.');
+  logError.mockRestore();
+  shouldThrow = false;
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Chats' }));
+  expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
+});
+
+describe('a link', () => {
+  it.each([
+    ['/conversations/..%2Fme', 'Chats'],
+    ['/games/12', 'Discover'],
+    ['/hellos/..%2Fme', 'Discover'],
+    ['/profiles', 'Discover'],
+  ])('to %s, which has no valid id, opens %s', async (path, tabName) => {
+    renderApp(path);
+
+    expect(await screen.findByRole('tab', { name: tabName, selected: true })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['games', 'game_not_found', 'This game has ended', 'Back'],
+    ['hellos', 'hello_not_found', 'This Hello has ended', 'Back'],
+    ['matches', 'match_not_found', "This match isn't available any more.", 'Go back'],
+  ])('to an unknown id under /%s has a way back', async (resource, code, title, buttonName) => {
+    const path = `/${resource}/00000000-0000-4000-8000-000000000099`;
+    renderApp(path, { transport: new FakeTransport().setReply(`GET ${path}`, { code, message: 'Not found.' }, 404) });
+    await screen.findByText(title);
+
+    fireEvent.press(screen.getByRole('button', { name: buttonName }));
+
+    expect(await screen.findByRole('tab', { name: 'Discover', selected: true })).toBeOnTheScreen();
+  });
+});

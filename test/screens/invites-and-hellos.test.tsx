@@ -159,3 +159,39 @@ describe('the Hello screen', () => {
     expect(screen.getByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
   });
 });
+
+describe('a Hello that starts by itself', () => {
+  async function startHelloAfterPress(buttonName: string, expectedText: string): Promise<FakeTransport> {
+    const transport = createTransport();
+    renderApp('/settings', { transport });
+    fireEvent.press(await screen.findByRole('button', { name: buttonName }));
+    await screen.findByText(expectedText);
+    transport.setReply('GET /me', { ...MEMBER_ACCOUNT, activeHelloId: HELLO_ID });
+    await reconnectSocket(transport);
+    await screen.findByRole('button', { name: 'Leave Hello' });
+    return transport;
+  }
+
+  async function leaveHello(): Promise<void> {
+    fireEvent.press(screen.getByRole('button', { name: 'Leave Hello' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Leave' }));
+  }
+
+  it('hides an open sheet until the member is back', async () => {
+    await startHelloAfterPress('Sign out', 'Sign out?');
+    await waitFor(() => expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).not.toBeOnTheScreen());
+
+    await leaveHello();
+
+    expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
+  });
+
+  it('leaves the socket connected when it closes over Community rules', async () => {
+    const { socket } = await startHelloAfterPress('Community rules', 'Be kind');
+
+    await leaveHello();
+
+    await screen.findByText('Be kind');
+    expect(socket.connected).toBe(true);
+  });
+});

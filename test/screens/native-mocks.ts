@@ -1,6 +1,12 @@
 // Third-party libraries with native code, each replaced by the mock that it ships.
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 
+// react-native-modal calls InteractionManager, which React Native has deprecated. Every other warning is printed.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) printWarning(message, ...details);
+};
+
 // FlashList renders no row until it has measured its viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -67,6 +67,7 @@ export default function MessageList({
       onStartReached={onStartReached}
       onStartReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );

@@ -23,7 +23,7 @@ export default function GameLoader({ gameId }: { gameId: string }): ReactNode {
 
   return (
     <SafeScreen>
-      <ScreenHeader title="Charades" />
+      <ScreenHeader title="Charades" hasBackButton />
       {hasErrorCode(error, 'game_not_found') ? (
         <EmptyState icon="drama-masks" title="This game has ended" message="You can start a new one from any chat." />
       ) : (

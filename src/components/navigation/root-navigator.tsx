@@ -48,6 +48,11 @@ export default function RootNavigator(): ReactNode {
       <Stack.Protected guard={stage === 'blocked'}>
         <Stack.Screen name="blocked" />
       </Stack.Protected>
+      {/* Members read these under /settings. A game pushed from here would mount their layout a second time. */}
+      <Stack.Protected guard={stage !== 'member'}>
+        <Stack.Screen name="rules" />
+        <Stack.Screen name="privacy" />
+      </Stack.Protected>
     </Stack>
   );
 }

@@ -70,7 +70,7 @@ export default function SafetySteps({
   };
 
   return (
-    <BottomSheet isVisible={isVisible} label="Safety" onDismiss={requestDismissal}>
+    <BottomSheet isVisible={isVisible} label="Safety" hasFieldAtEnd={step === 'report'} onDismiss={requestDismissal}>
       {step === 'menu' && (
         <SafetyMenu
           displayName={name}

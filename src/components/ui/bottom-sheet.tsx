@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect, useId, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,20 +12,21 @@ import { radii, spacing } from '@/theme/tokens';
 
 const SLIDE_DURATION_MS = 220;
 
-/** A sheet that slides up. When another sheet is open, this one waits until that has closed. */
+/** A sheet that slides up. It waits while another sheet is open, and while another screen covers its own. */
 export default function BottomSheet({
   isVisible,
   label,
+  hasFieldAtEnd = false,
   onDismiss,
-  onHidden,
   children,
 }: {
   isVisible: boolean;
   /** What a screen reader calls the sheet. */
   label: string;
+  /** Scrolls to the end when the keyboard opens, which would otherwise cover that field. */
+  hasFieldAtEnd?: boolean;
   /** Called for a tap outside and for Android's back button. */
   onDismiss: () => void;
-  onHidden?: () => void;
   children: ReactNode;
 }): ReactNode {
   const { colors } = useAppTheme();
@@ -33,7 +35,9 @@ export default function BottomSheet({
   const sheetId = useId();
   const isFirstInQueue = useSheetStore(({ sheetIds }) => sheetIds[0] === sheetId);
   const [isPresented, setIsPresented] = useState(false);
-  const isQueued = isVisible || isPresented;
+  const scrollRef = useRef<ScrollView>(null);
+  const shouldShow = useIsFocused() && isVisible;
+  const isQueued = shouldShow || isPresented;
 
   useEffect(() => {
     if (!isQueued) return;
@@ -41,9 +45,15 @@ export default function BottomSheet({
     return () => dequeueSheet(sheetId);
   }, [isQueued, sheetId]);
 
+  useEffect(() => {
+    if (!hasFieldAtEnd) return;
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, [hasFieldAtEnd]);
+
   return (
     <ReactNativeModal
-      isVisible={isVisible && isFirstInQueue}
+      isVisible={shouldShow && isFirstInQueue}
       aria-label={label}
       statusBarTranslucent
       animationInTiming={durationMs}
@@ -61,10 +71,7 @@ export default function BottomSheet({
       }
       onBackButtonPress={onDismiss}
       onModalWillShow={() => setIsPresented(true)}
-      onModalHide={() => {
-        setIsPresented(false);
-        onHidden?.();
-      }}
+      onModalHide={() => setIsPresented(false)}
       style={[styles.modal, { paddingTop: insets.top + spacing.xl }]}
     >
       <KeyboardAvoidingView
@@ -77,7 +84,12 @@ export default function BottomSheet({
           onAccessibilityEscape={onDismiss}
           style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
         >
-          <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollRef}
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         </View>

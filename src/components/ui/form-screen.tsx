@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,12 +11,10 @@ import { spacing } from '@/theme/tokens';
 export default function FormScreen({
   header,
   footer,
-  scrollRef,
   children,
 }: {
   header?: ReactNode;
   footer?: ReactNode;
-  scrollRef?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
   children: ReactNode;
 }): ReactNode {
   const { colors } = useAppTheme();
@@ -26,7 +24,6 @@ export default function FormScreen({
     <SafeScreen>
       {header}
       <KeyboardAwareScrollView
-        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -21,8 +21,8 @@ const LINK_GROUPS: { icon: IconName; title: string; href: Href }[][] = [
     { icon: 'account-cancel-outline', title: 'Blocked users', href: '/settings/blocked' },
   ],
   [
-    { icon: 'hand-heart-outline', title: 'Community rules', href: '/rules' },
-    { icon: 'shield-lock-outline', title: 'Privacy', href: '/privacy' },
+    { icon: 'hand-heart-outline', title: 'Community rules', href: '/settings/rules' },
+    { icon: 'shield-lock-outline', title: 'Privacy', href: '/settings/privacy' },
   ],
 ];
 
