@@ -10,7 +10,11 @@ export interface MatchedPair {
 }
 
 /** Matches two users, with a source that opens no match screen. Returns the conversation's id. */
-export async function createTestMatch(server: TestServer, firstUser: TestUser, secondUser: TestUser): Promise<string> {
+export async function createTestMatch(
+  server: TestServer,
+  firstUser: { id: string },
+  secondUser: { id: string },
+): Promise<string> {
   const { context } = server;
   const match = await runInTransaction(context.pool, (db) =>
     createMatch(context, db, [firstUser.id, secondUser.id], 'hello'),

@@ -42,7 +42,7 @@ export async function listAllMessages(viewer: TestUser, conversationId: string):
 export function pauseTestConversation(
   server: TestServer,
   conversationId: string,
-  consentingUsers: TestUser[],
+  consentingUsers: { id: string }[],
 ): Promise<void> {
   const userIds = consentingUsers.map(({ id }) => id);
   return runInTransaction(server.context.pool, (db) =>

@@ -16,6 +16,7 @@ interface AdminReply {
 export interface AdminClient {
   cookies: Map<string, string>;
   getPage(path: string): Promise<AdminReply>;
+  fetchCsrfToken(): Promise<string>;
   /** Adds a valid CSRF token, unless `fields` sets `_csrf`. */
   submitForm(path: string, fields?: Record<string, string>): Promise<AdminReply>;
 }
@@ -33,12 +34,17 @@ export function createAdminClient(server: { url: string }): AdminClient {
     return { status: response.status, headers: response.headers, html: await response.text() };
   }
 
+  async function fetchCsrfToken(): Promise<string> {
+    const { html } = await sendAdminRequest('/sign-in');
+    return html.match(CSRF_FIELD)?.[1] ?? '';
+  }
+
   return {
     cookies,
+    fetchCsrfToken,
     getPage: (path) => sendAdminRequest(path),
     async submitForm(path, fields) {
-      const { html } = await sendAdminRequest('/sign-in');
-      const body = new URLSearchParams({ _csrf: html.match(CSRF_FIELD)?.[1] ?? '', ...fields });
+      const body = new URLSearchParams({ ...fields, _csrf: fields?._csrf ?? (await fetchCsrfToken()) });
       return sendAdminRequest(path, { method: 'POST', body });
     },
   };

@@ -5,7 +5,7 @@ import { ApiError } from './api-error';
 
 const JPEG_SIGNATURE = Buffer.from('ffd8ff', 'hex');
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
-const JPEG_QUALITY = 82;
+export const JPEG_QUALITY = 82;
 
 export function createPhotoTooLargeError(): ApiError {
   return new ApiError(413, 'photo_too_large', `Photos can be up to ${MAX_PHOTO_BYTES / 1024 ** 2} MB.`);
