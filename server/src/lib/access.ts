@@ -26,6 +26,10 @@ export function createUnauthorizedError(): ApiError {
   return new ApiError(401, 'unauthorized', 'Please sign in again.');
 }
 
+export function createUserNotFoundError(): ApiError {
+  return new ApiError(404, 'not_found', "We couldn't find that member.");
+}
+
 export function createBlockedAccountError(status: BlockedStatus): ApiError {
   return new ApiError(403, 'account_blocked', BLOCKED_MESSAGES[status], status);
 }

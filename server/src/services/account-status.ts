@@ -1,8 +1,6 @@
 import type { BlockedStatus } from '@charmade/contract/errors';
 
-import type { ServiceContext } from './context';
-import { hashEmail } from './denylist';
-import { endSharedActivity } from './shared-activity';
+import { createUserNotFoundError } from '../lib/access';
 import { ApiError } from '../lib/api-error';
 import type { Transaction } from '../repositories/database';
 import {
@@ -13,6 +11,9 @@ import {
   updateDenylistStatus,
 } from '../repositories/denylist';
 import { lockUser, updateUserStatus, type UserRow } from '../repositories/users';
+import type { ServiceContext } from './context';
+import { hashEmail } from './denylist';
+import { endSharedActivity } from './shared-activity';
 
 type ModeratedStatus = 'active' | BlockedStatus;
 
@@ -44,7 +45,7 @@ export async function changeAccountStatus(
   status: ModeratedStatus,
 ): Promise<void> {
   const user = await lockUser(db, userId);
-  if (!user) throw new ApiError(404, 'not_found', "We couldn't find that member.");
+  if (!user) throw createUserNotFoundError();
   if (user.ageLockExpiresAt) {
     throw new ApiError(409, 'status_unchangeable', 'The age gate locked this account. It can only be erased.');
   }

@@ -3,14 +3,15 @@ import type { Page } from '@charmade/contract/pages';
 import { idSchema, timestampSchema } from '@charmade/contract/primitives';
 import { z } from 'zod';
 
-import type { ServiceContext } from './context';
-import { endSharedActivity } from './shared-activity';
+import { createUserNotFoundError } from '../lib/access';
 import { ApiError } from '../lib/api-error';
 import { createPage, decodeCursor } from '../lib/cursors';
 import { deleteBlock, insertUnmatch, listBlockRows, upsertBlock } from '../repositories/blocks';
 import { lockConversationAccess } from '../repositories/conversations';
 import { runInTransaction } from '../repositories/database';
 import { lockUsers } from '../repositories/users';
+import type { ServiceContext } from './context';
+import { endSharedActivity } from './shared-activity';
 
 const PAGE_SIZE = 50;
 const HIDDEN_USER_NAME = 'Hidden member';
@@ -23,7 +24,7 @@ export async function blockUser(context: ServiceContext, blockerId: string, bloc
   await runInTransaction(context.pool, async (db) => {
     await lockUsers(db, [blockerId, blockedId]);
     const isBlocked = await upsertBlock(db, blockerId, blockedId, context.clock.now());
-    if (!isBlocked) throw new ApiError(404, 'not_found', "We couldn't find that member.");
+    if (!isBlocked) throw createUserNotFoundError();
     await endSharedActivity(context, db, { userId: blockerId, partnerId: blockedId }, { keepsMatches: false });
   });
 }

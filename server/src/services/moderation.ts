@@ -1,20 +1,21 @@
 import type { PhotoSize } from '@charmade/contract/photos';
 
-import { eraseMistakenLock } from './account-erasure';
-import { changeAccountStatus, releaseHeldAddress } from './account-status';
-import type { ServiceContext } from './context';
-import { deletePhotos } from './photo-cleanup';
-import { logStaffAction } from './staff-actions';
+import { createUserNotFoundError } from '../lib/access';
 import { ApiError } from '../lib/api-error';
 import { type AccountAction, listAccountActions, SANCTION_STATUSES } from '../lib/moderation';
 import type { Staff } from '../lib/staff';
 import { type Queryable, runInTransaction } from '../repositories/database';
-import { listDenylistReasons , findPredecessorId } from '../repositories/denylist';
+import { listDenylistReasons, findPredecessorId } from '../repositories/denylist';
 import { findModeratedUser, type ModeratedUserRow } from '../repositories/evidence';
 import { isPhotoOpenToModerators } from '../repositories/evidence';
 import { type DetailedReportRow, listReportsAgainst, markReportsActioned } from '../repositories/reports';
 import { listStaffActions, type StaffActionRow } from '../repositories/staff-actions';
 import { lockUsers } from '../repositories/users';
+import { eraseMistakenLock } from './account-erasure';
+import { changeAccountStatus, releaseHeldAddress } from './account-status';
+import type { ServiceContext } from './context';
+import { deletePhotos } from './photo-cleanup';
+import { logStaffAction } from './staff-actions';
 
 interface ModeratedUser extends ModeratedUserRow {
   isDenylisted: boolean;
@@ -31,7 +32,7 @@ interface UserDetail {
 
 async function getModeratedUser(db: Queryable, userId: string): Promise<ModeratedUser> {
   const user = await findModeratedUser(db, userId);
-  if (!user) throw new ApiError(404, 'not_found', "We couldn't find that member.");
+  if (!user) throw createUserNotFoundError();
   const denylistReasons = await listDenylistReasons(db, userId);
   const isDenylisted = denylistReasons.length > 0;
   const isLockedByAgeGate = denylistReasons.includes('age_gate');
