@@ -1,20 +1,16 @@
 import type { NewHelloMessage } from '@charmade/contract/hellos';
 import type { Message } from '@charmade/contract/messages';
 import type { Page } from '@charmade/contract/pages';
-import { z } from 'zod';
 
-import type { ServiceContext } from './context';
-import { toMessage } from './messages';
-import { ApiError } from '../lib/api-error';
-import { createPage, decodeCursor } from '../lib/cursors';
 import { assertHelloActive, assertHelloParticipant, getParticipantIndex } from '../lib/hellos';
 import { runInTransaction } from '../repositories/database';
 import { findSentHelloMessage, insertHelloMessage, listHelloMessageRows } from '../repositories/hello-messages';
 import { findHelloRow, lockHelloRow } from '../repositories/hellos';
+import type { ServiceContext } from './context';
+import { createMessagePage, decodeMessageCursor, toMessage } from './message-pages';
+import { createMessageIdInUseError } from './messages';
 
 const PAGE_SIZE = 100;
-
-const sortKeySchema = z.int32().min(1);
 
 /** A closed Hello lists nothing: its messages are kept only as evidence for a report. */
 export async function listHelloMessages(
@@ -25,11 +21,10 @@ export async function listHelloMessages(
 ): Promise<Page<Message>> {
   const hello = await findHelloRow(context.pool, helloId);
   assertHelloParticipant(hello, userId);
-  const beforeSequence = decodeCursor(sortKeySchema, cursor);
+  const beforeSequence = decodeMessageCursor(cursor);
   const isReadable = hello.state !== 'closed' && hello.canSeePartner[getParticipantIndex(hello, userId)];
   const rows = isReadable ? await listHelloMessageRows(context.pool, helloId, beforeSequence, PAGE_SIZE + 1) : [];
-  const messages = rows.map((row) => toMessage(context, userId, row));
-  return createPage(messages, PAGE_SIZE, ({ sequence }) => sequence);
+  return createMessagePage(context, userId, rows, PAGE_SIZE);
 }
 
 /** Stores and delivers a message that arrived in time. Sending the same id again returns the first copy. */
@@ -48,7 +43,7 @@ export function sendHelloMessage(
 
     assertHelloActive(hello, receivedAt);
     const row = await insertHelloMessage(db, senderId, newMessage, receivedAt);
-    if (!row) throw new ApiError(409, 'message_id_in_use', "That message couldn't be sent. Please write it again.");
+    if (!row) throw createMessageIdInUseError();
     const message = toMessage(context, senderId, row);
     db.afterCommit(() => {
       for (const userId of hello.userIds) context.emitter.emitToUser(userId, 'hello:message', { ...message, helloId });

@@ -1,14 +1,8 @@
 import type { Message, NewMessage } from '@charmade/contract/messages';
 import type { Page } from '@charmade/contract/pages';
-import { z } from 'zod';
 
-import type { ServiceContext } from './context';
-import { sendNotification } from './notifications';
-import { claimPhotos } from './photos';
 import { ApiError } from '../lib/api-error';
 import { assertConversationOpen, assertConversationReadable } from '../lib/conversation-access';
-import { createPage, decodeCursor } from '../lib/cursors';
-import { toPhoto } from '../lib/photo-urls';
 import { findConversationAccess } from '../repositories/conversations';
 import { runInTransaction } from '../repositories/database';
 import {
@@ -18,15 +12,15 @@ import {
   listMessageRows,
   type MessageRow,
 } from '../repositories/messages';
+import type { ServiceContext } from './context';
+import { createMessagePage, decodeMessageCursor, toMessage } from './message-pages';
+import { sendNotification } from './notifications';
+import { claimPhotos } from './photos';
 
 const PAGE_SIZE = 30;
 
-const sortKeySchema = z.int32().min(1);
-
-export function toMessage(context: ServiceContext, viewerId: string, row: MessageRow): Message {
-  const { id, sequence, senderId, kind, body, photoId, systemEvent, sentAt } = row;
-  const photo = photoId ? toPhoto(context.config, viewerId, photoId, context.clock.now()) : null;
-  return { id, sequence, senderId, kind, body, photo, systemEvent, sentAt: new Date(sentAt).toISOString() };
+export function createMessageIdInUseError(): ApiError {
+  return new ApiError(409, 'message_id_in_use', "That message couldn't be sent. Please write it again.");
 }
 
 export async function listMessages(
@@ -36,9 +30,8 @@ export async function listMessages(
   cursor: string | undefined,
 ): Promise<Page<Message>> {
   assertConversationReadable(await findConversationAccess(context.pool, userId, conversationId));
-  const rows = await listMessageRows(context.pool, conversationId, decodeCursor(sortKeySchema, cursor), PAGE_SIZE + 1);
-  const messages = rows.map((row) => toMessage(context, userId, row));
-  return createPage(messages, PAGE_SIZE, ({ sequence }) => sequence);
+  const rows = await listMessageRows(context.pool, conversationId, decodeMessageCursor(cursor), PAGE_SIZE + 1);
+  return createMessagePage(context, userId, rows, PAGE_SIZE);
 }
 
 function storeMessage(
@@ -65,7 +58,7 @@ async function getStoredCopy(context: ServiceContext, senderId: string, message:
   assertConversationOpen(access);
   if (message.kind === 'photo')
     throw new ApiError(404, 'photo_not_found', "We couldn't find that photo. Choose it again.");
-  throw new ApiError(409, 'message_id_in_use', "That message couldn't be sent. Please write it again.");
+  throw createMessageIdInUseError();
 }
 
 /** Stores and delivers a message. Sending the same id again succeeds, and delivers nothing new. */
