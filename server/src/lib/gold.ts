@@ -33,3 +33,8 @@ export function applyReceiptState(
   }
   return grant;
 }
+
+/** Returns null without Gold, and once it has lapsed. */
+export function formatGoldUntil(goldUntil: Date | null, now: Date): string | null {
+  return goldUntil && goldUntil > now ? goldUntil.toISOString() : null;
+}

@@ -1,14 +1,14 @@
 import { goldProductIdSchema, type PurchaseResult, type Receipt } from '@charmade/contract/purchases';
 
-import type { ServiceContext } from './context';
 import { verifyAppStoreReceipt } from '../adapters/app-store-receipts';
 import { verifyGooglePlayReceipt } from '../adapters/google-play-receipts';
 import type { VerifiedReceipt } from '../adapters/verified-receipt';
 import { ApiError } from '../lib/api-error';
-import { applyReceiptState } from '../lib/gold';
+import { applyReceiptState, formatGoldUntil } from '../lib/gold';
 import { runInTransaction } from '../repositories/database';
 import { getGoldGrant, saveGoldGrant } from '../repositories/purchases';
 import { lockUsers } from '../repositories/users';
+import type { ServiceContext } from './context';
 
 async function verifyReceipt({ config, logger }: ServiceContext, receipt: Receipt): Promise<VerifiedReceipt> {
   try {
@@ -43,5 +43,5 @@ export async function redeemReceipt(
     await saveGoldGrant(db, { userId, providerRef, productId }, grant, now);
     return grant;
   });
-  return { state, goldUntil: goldUntil && goldUntil > now ? goldUntil.toISOString() : null };
+  return { state, goldUntil: formatGoldUntil(goldUntil, now) };
 }
