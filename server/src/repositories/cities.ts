@@ -1,8 +1,8 @@
 import type { City } from '@charmade/contract/cities';
 
-import { executeStatement, type Queryable, queryRows, type Transaction } from './database';
 import type { GazetteerCity } from '../adapters/gazetteer';
 import { type CitySearchTerm, toSearchArea, toSearchName } from '../lib/city-search';
+import { executeStatement, queryExists, queryRows, type Queryable, type Transaction } from './database';
 
 /** Returns false when the version is recorded already. It waits for a concurrent transaction that is recording it. */
 export async function insertCityImport(db: Transaction, gazetteerVersion: number): Promise<boolean> {
@@ -34,8 +34,8 @@ export async function analyzeCities(db: Queryable): Promise<void> {
   await executeStatement(db, 'ANALYZE cities');
 }
 
-export async function isKnownCity(db: Queryable, cityId: number): Promise<boolean> {
-  return (await executeStatement(db, 'SELECT FROM cities WHERE id = $1', [cityId])) > 0;
+export function isKnownCity(db: Queryable, cityId: number): Promise<boolean> {
+  return queryExists(db, 'SELECT FROM cities WHERE id = $1', [cityId]);
 }
 
 /** Whole names come first, so that larger cities with a longer name never crowd out a small town. */

@@ -75,6 +75,12 @@ export async function queryOneRow<Row extends pg.QueryResultRow>(
   return row;
 }
 
+/** Returns whether `subquery` has any row. */
+export async function queryExists(db: Queryable, subquery: string, values: unknown[]): Promise<boolean> {
+  const row = await queryOneRow<{ exists: boolean }>(db, `SELECT EXISTS (${subquery})`, values);
+  return row.exists;
+}
+
 /** Returns the number of affected rows. */
 export async function executeStatement(db: Queryable, text: string, values: unknown[] = []): Promise<number> {
   const result = await db.query(createPreparedQuery(text, values));

@@ -1,6 +1,6 @@
-import { executeStatement, type Queryable, queryOptionalRow, queryRows } from './database';
-import type { UserRow } from './users';
 import type { ProfileEvidence } from '../lib/evidence';
+import { executeStatement, queryExists, queryOptionalRow, queryRows, type Queryable } from './database';
+import type { UserRow } from './users';
 
 export interface ModeratedUserRow extends UserRow {
   createdAt: Date;
@@ -46,12 +46,11 @@ export async function clearEvidence(db: Queryable, reportId: string): Promise<vo
 }
 
 /** True for a photo on the user's profile or in a report against them. An unreported chat photo stays private. */
-export async function isPhotoOpenToModerators(db: Queryable, userId: string, photoId: string): Promise<boolean> {
-  const rows = await queryRows(
+export function isPhotoOpenToModerators(db: Queryable, userId: string, photoId: string): Promise<boolean> {
+  return queryExists(
     db,
     `SELECT FROM profiles WHERE user_id = $1 AND $2 = ANY(photo_ids)
      UNION ALL SELECT FROM reports WHERE target_id = $1 AND $2 = ANY(photo_ids)`,
     [userId, photoId],
   );
-  return rows.length > 0;
 }

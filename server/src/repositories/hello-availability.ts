@@ -1,13 +1,8 @@
-import { type Queryable, queryOptionalRow } from './database';
+import { queryExists, type Queryable } from './database';
 
 /** Whether the two are strangers who fit each other's preferences, and the recipient can take a Hello now. */
-export async function isAvailableForHello(
-  db: Queryable,
-  senderId: string,
-  recipientId: string,
-  now: Date,
-): Promise<boolean> {
-  const row = await queryOptionalRow(
+export function isAvailableForHello(db: Queryable, senderId: string, recipientId: string, now: Date): Promise<boolean> {
+  return queryExists(
     db,
     `SELECT
      FROM profiles AS sender
@@ -25,5 +20,4 @@ export async function isAvailableForHello(
                        WHERE user_a = least($1, $2) AND user_b = greatest($1, $2) AND ended_at IS NULL)`,
     [senderId, recipientId, now],
   );
-  return row !== null;
 }

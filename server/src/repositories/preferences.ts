@@ -1,9 +1,9 @@
 import type { Preferences } from '@charmade/contract/preferences';
 
-import { executeStatement, type Queryable } from './database';
+import { executeStatement, queryExists, type Queryable } from './database';
 
-export async function hasPreferences(db: Queryable, userId: string): Promise<boolean> {
-  return (await executeStatement(db, 'SELECT FROM preferences WHERE user_id = $1', [userId])) > 0;
+export function hasPreferences(db: Queryable, userId: string): Promise<boolean> {
+  return queryExists(db, 'SELECT FROM preferences WHERE user_id = $1', [userId]);
 }
 
 export async function upsertPreferences(db: Queryable, userId: string, preferences: Preferences): Promise<void> {

@@ -1,4 +1,4 @@
-import { executeStatement, type Queryable, queryOneRow } from './database';
+import { executeStatement, queryExists, type Queryable } from './database';
 
 export interface SocketConnection {
   socketId: string;
@@ -39,11 +39,6 @@ export async function deleteSocketConnections(db: Queryable, socketIds: string[]
   await executeStatement(db, 'DELETE FROM socket_connections WHERE socket_id = ANY($1)', [socketIds]);
 }
 
-export async function isUserOnline(db: Queryable, userId: string): Promise<boolean> {
-  const row = await queryOneRow<{ isOnline: boolean }>(
-    db,
-    'SELECT EXISTS (SELECT FROM online_users WHERE user_id = $1) AS "isOnline"',
-    [userId],
-  );
-  return row.isOnline;
+export function isUserOnline(db: Queryable, userId: string): Promise<boolean> {
+  return queryExists(db, 'SELECT FROM online_users WHERE user_id = $1', [userId]);
 }

@@ -1,7 +1,7 @@
 import type { ReportReason } from '@charmade/contract/reports';
 
-import { executeStatement, type Queryable, queryOneRow, queryOptionalRow, queryRows } from './database';
 import type { Evidence } from '../lib/evidence';
+import { executeStatement, queryExists, queryOneRow, queryOptionalRow, queryRows, type Queryable } from './database';
 
 export type ResolvedState = 'actioned' | 'dismissed';
 export type ReportState = 'open' | ResolvedState;
@@ -58,13 +58,8 @@ export async function countReportsSince(db: Queryable, reporterId: string, since
   return row.reportCount;
 }
 
-export async function hasOpenReport(db: Queryable, targetId: string): Promise<boolean> {
-  const row = await queryOneRow<{ hasOpenReport: boolean }>(
-    db,
-    `SELECT EXISTS (SELECT FROM reports WHERE target_id = $1 AND state = 'open') AS "hasOpenReport"`,
-    [targetId],
-  );
-  return row.hasOpenReport;
+export function hasOpenReport(db: Queryable, targetId: string): Promise<boolean> {
+  return queryExists(db, "SELECT FROM reports WHERE target_id = $1 AND state = 'open'", [targetId]);
 }
 
 export function findReport(db: Queryable, reportId: string): Promise<ReportRow | null> {
