@@ -1,3 +1,6 @@
+import type { Hello } from '../lib/hellos';
+import type { PairScope } from '../lib/pair-scope';
+import type { Pair } from '../lib/pairs';
 import {
   executeStatement,
   type Queryable,
@@ -6,11 +9,7 @@ import {
   queryRows,
   type Transaction,
 } from './database';
-import type { UserSummaryRow } from './user-summaries';
-import { buildUserSummaryColumn } from './user-summary-columns';
-import type { Hello } from '../lib/hellos';
-import type { PairScope } from '../lib/pair-scope';
-import type { Pair } from '../lib/pairs';
+import { buildUserSummaryColumn, type UserSummaryRow } from './user-summaries';
 
 export interface HelloRow extends Hello {
   users: Pair<UserSummaryRow>;

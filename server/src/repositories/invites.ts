@@ -1,6 +1,9 @@
 import type { GameOrigin } from '@charmade/contract/games';
 import type { Invite } from '@charmade/contract/invites';
 
+import type { ClosedInviteState } from '../lib/invites';
+import type { PairScope } from '../lib/pair-scope';
+import type { Pair } from '../lib/pairs';
 import {
   executeStatement,
   type Queryable,
@@ -9,11 +12,7 @@ import {
   queryRows,
   type Transaction,
 } from './database';
-import type { UserSummaryRow } from './user-summaries';
-import { buildUserSummaryColumn } from './user-summary-columns';
-import type { ClosedInviteState } from '../lib/invites';
-import type { PairScope } from '../lib/pair-scope';
-import type { Pair } from '../lib/pairs';
+import { buildUserSummaryColumn, type UserSummaryRow } from './user-summaries';
 
 export interface NewInvite extends Pick<Invite, 'kind' | 'conversationId' | 'helloId'> {
   senderId: string;

@@ -1,5 +1,3 @@
-import { type Queryable, queryOptionalRow } from './database';
-
 export interface UserSummaryRow {
   id: string;
   /** Null for a deleted account. */
@@ -7,11 +5,9 @@ export interface UserSummaryRow {
   photoId: string | null;
 }
 
-export async function getUserSummaryRow(db: Queryable, userId: string): Promise<UserSummaryRow> {
-  const row = await queryOptionalRow<UserSummaryRow>(
-    db,
-    'SELECT user_id AS id, display_name AS "displayName", photo_ids[1] AS "photoId" FROM profiles WHERE user_id = $1',
-    [userId],
-  );
-  return row ?? { id: userId, displayName: null, photoId: null };
+/** Builds the SQL expression for the `UserSummaryRow` of the user whose id is in `idColumn`. */
+export function buildUserSummaryColumn(idColumn: string): string {
+  return `(SELECT json_build_object('id', users.id, 'displayName', display_name, 'photoId', photo_ids[1])
+           FROM users LEFT JOIN profiles ON profiles.user_id = users.id
+           WHERE users.id = ${idColumn})`;
 }
