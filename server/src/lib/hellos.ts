@@ -3,7 +3,7 @@ import { type Choice, CHOICE_SECONDS } from '@charmade/contract/private-choices'
 import { addSeconds } from 'date-fns';
 
 import { ApiError } from './api-error';
-import type { Pair, PairIndex } from './pairs';
+import { getPairIndex, type Pair, type PairIndex } from './pairs';
 import { type Choices, isMutualYes, recordChoice } from './private-choices';
 
 export interface Hello {
@@ -24,7 +24,7 @@ export function assertHelloParticipant(hello: Hello | null, userId: string): ass
 }
 
 export function getParticipantIndex(hello: Hello, userId: string): PairIndex {
-  return hello.userIds[0] === userId ? 0 : 1;
+  return getPairIndex(hello.userIds, userId);
 }
 
 export function isHelloDue(hello: Hello, now: Date): hello is Hello & { stateEndsAt: Date } {

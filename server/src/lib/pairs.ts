@@ -12,3 +12,8 @@ export function getOtherIndex(index: PairIndex): PairIndex {
 export function setPairValue<Value>(pair: Pair<Value>, index: PairIndex, value: Value): Pair<Value> {
   return index === 0 ? [value, pair[1]] : [pair[0], value];
 }
+
+/** `value` must be one of the two. */
+export function getPairIndex<Value>(pair: Pair<Value>, value: Value): PairIndex {
+  return pair[0] === value ? 0 : 1;
+}

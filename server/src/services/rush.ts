@@ -1,10 +1,8 @@
 import type { RushLobby, RushSession } from '@charmade/contract/rush';
 import { subMinutes } from 'date-fns';
 
-import type { ServiceContext } from './context';
-import { getRushSession } from './rush-schedule';
-import { lockActiveUser } from './user-lock';
 import { ApiError } from '../lib/api-error';
+import { getPairIndex } from '../lib/pairs';
 import { getQueueReturn } from '../lib/rush-queue';
 import { getPairingEndTime, getSessionState } from '../lib/rush-sessions';
 import { findActiveGameId } from '../repositories/active-participants';
@@ -13,6 +11,10 @@ import { findGame } from '../repositories/games';
 import { getCheckInStatus, markCheckInLeft, upsertCheckIn } from '../repositories/rush-check-ins';
 import { listLobbySessions, type LobbySessionRow, type RushSessionRow } from '../repositories/rush-sessions';
 import { lockUsers } from '../repositories/users';
+import type { ServiceContext } from './context';
+import { getPlayerIds } from './game-effects';
+import { getRushSession } from './rush-schedule';
+import { lockActiveUser } from './user-lock';
 
 const MAX_LOBBY_SESSIONS = 10;
 const CLOSED_SESSION_VISIBLE_MINUTES = 15;
@@ -23,7 +25,7 @@ async function findQueueReturn(
   gameId: string | null,
 ): Promise<ReturnType<typeof getQueueReturn>> {
   const game = gameId && (await findGame(db, gameId));
-  return game ? getQueueReturn(game.state, game.players[0].id === userId ? 0 : 1) : 'back';
+  return game ? getQueueReturn(game.state, getPairIndex(getPlayerIds(game), userId)) : 'back';
 }
 
 async function buildLobbySession(context: ServiceContext, userId: string, row: LobbySessionRow): Promise<RushSession> {
