@@ -1,10 +1,6 @@
 import type { Match, MatchSource } from '@charmade/contract/matches';
 import type { Page } from '@charmade/contract/pages';
 
-import type { ServiceContext } from './context';
-import { createConversation, endConversations } from './conversations';
-import { sendNotification } from './notifications';
-import { toUserSummary } from './user-summaries';
 import { ApiError } from '../lib/api-error';
 import type { PairScope } from '../lib/pair-scope';
 import type { Transaction } from '../repositories/database';
@@ -20,6 +16,10 @@ import {
   type MatchIds,
   type MatchRow,
 } from '../repositories/matches';
+import type { ServiceContext } from './context';
+import { createConversation, endConversations } from './conversations';
+import { sendNotification } from './notifications';
+import { toUserSummary } from './user-summaries';
 
 const MAX_LISTED_UNSEEN_MATCHES = 20;
 
@@ -27,11 +27,11 @@ function toMatch(context: ServiceContext, viewerId: string, row: MatchRow): Matc
   return { ...row, partner: toUserSummary(context, viewerId, row.partner) };
 }
 
-async function announceMatch(context: ServiceContext, userId: string, match: Match): Promise<void> {
+function announceMatch(context: ServiceContext, userId: string, match: Match): void {
   context.emitter.emitToUser(userId, 'match:created', match);
   // A mutual like opens the match screen, which needs no banner above it.
   if (match.source === 'swipe') return;
-  await sendNotification(context, userId, {
+  sendNotification(context, userId, {
     category: 'matches',
     title: "It's a match",
     body: `You and ${match.partner.displayName} can chat now.`,
