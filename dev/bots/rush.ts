@@ -1,11 +1,11 @@
 import { rushLobbySchema } from '@charmade/contract/rush';
 import { addHours, min as findEarliestDate, startOfHour } from 'date-fns';
 
-import type { Bot } from './bot';
 import type { Job } from '../../server/src/jobs/scheduler';
 import { findRushPartnerId, listQueuedUsers } from '../../server/src/repositories/rush-dates';
-import { insertRushSession, listSessionsEndingAfter } from '../../server/src/repositories/rush-sessions';
+import { insertRushSession, listRushSessionsEndingAfter } from '../../server/src/repositories/rush-sessions';
 import type { ServiceContext } from '../../server/src/services/context';
+import type { Bot } from './bot';
 
 const POLL_INTERVAL_MS = 3_000;
 const SESSION_HOURS = 4;
@@ -14,7 +14,7 @@ const DATE_SECONDS = 180;
 /** Returns the id of the open session, after creating one when there is none. */
 async function ensureOpenSession({ pool, clock }: ServiceContext): Promise<string> {
   const now = clock.now();
-  const nextSession = (await listSessionsEndingAfter(pool, now)).find(({ isCancelled }) => !isCancelled);
+  const nextSession = (await listRushSessionsEndingAfter(pool, now)).find(({ isCancelled }) => !isCancelled);
   if (nextSession && nextSession.startsAt <= now) return nextSession.id;
 
   const defaultEndsAt = addHours(startOfHour(now), SESSION_HOURS);

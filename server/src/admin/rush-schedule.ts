@@ -2,19 +2,19 @@ import { idParamsSchema } from '@charmade/contract/primitives';
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns';
 
-import { createErrorPageHandler } from './error-pages';
-import { SCHEDULER_ACCESS } from './guard';
-import { HOME_PAGES, redirectWithNotice, renderPage } from './pages';
-import { FORM_OPTIONS, parseRushForm, rushFormSchema, toRushForm } from './rush-form';
-import { DEFAULT_DATE_SECONDS, getSessionState } from '../lib/rush-sessions';
+import { DEFAULT_DATE_SECONDS, getRushSessionState } from '../lib/rush-sessions';
 import type { RoutePlugin } from '../routes/route-plugin';
 import {
   cancelRushSession,
   createRushSession,
   editRushSession,
-  getEditableSession,
+  getEditableRushSession,
   listRushSchedule,
 } from '../services/rush-schedule';
+import { createErrorPageHandler } from './error-pages';
+import { SCHEDULER_ACCESS } from './guard';
+import { HOME_PAGES, redirectWithNotice, renderPage } from './pages';
+import { FORM_OPTIONS, parseRushForm, rushFormSchema, toRushForm } from './rush-form';
 
 const SCHEDULE_PAGE = HOME_PAGES.scheduler;
 const NEW_SESSION_TITLE = 'New session';
@@ -27,7 +27,7 @@ function formatSessionTime(time: Date, timeZone: string): string {
 export const rushSchedulePages: RoutePlugin = async (app, { context }) => {
   app.get('/rush', { config: SCHEDULER_ACCESS }, async (_request, reply) => {
     const rows = await listRushSchedule(context);
-    const sessions = rows.map((row) => ({ ...row, state: getSessionState(row, context.clock.now()) }));
+    const sessions = rows.map((row) => ({ ...row, state: getRushSessionState(row, context.clock.now()) }));
     const form = { timeZone: rows.at(-1)?.timeZone, dateSeconds: DEFAULT_DATE_SECONDS };
     return renderPage(reply, 'rush-schedule', {
       title: SCHEDULE_PAGE.title,
@@ -52,7 +52,7 @@ export const rushSchedulePages: RoutePlugin = async (app, { context }) => {
   );
 
   app.get('/rush/:id', { config: SCHEDULER_ACCESS, schema: { params: idParamsSchema } }, async (request, reply) => {
-    const session = await getEditableSession(context, context.pool, request.params.id);
+    const session = await getEditableRushSession(context, context.pool, request.params.id);
     return renderPage(reply, 'rush-session', { title: EDIT_SESSION_TITLE, form: toRushForm(session), ...FORM_OPTIONS });
   });
 

@@ -16,7 +16,7 @@ export interface RushTimes {
   dateSeconds: number;
 }
 
-export function getSessionState(session: RushTimes & { isCancelled: boolean }, now: Date): RushSession['state'] {
+export function getRushSessionState(session: RushTimes & { isCancelled: boolean }, now: Date): RushSession['state'] {
   if (session.isCancelled || now >= session.endsAt) return 'closed';
   return now >= session.startsAt ? 'open' : 'scheduled';
 }
@@ -26,7 +26,7 @@ export function getPairingEndTime({ endsAt, dateSeconds }: RushTimes): Date {
   return subSeconds(endsAt, RUSH_JOIN_SECONDS + dateSeconds);
 }
 
-function findTimeProblem(times: RushTimes, now: Date, isOpen: boolean): string | null {
+function findTimesError(times: RushTimes, now: Date, isOpen: boolean): string | null {
   const { startsAt, endsAt, dateSeconds } = times;
   if (!isOpen && startsAt < startOfMinute(now)) return 'The start time is in the past.';
   if (endsAt <= startsAt) return 'The end time must be after the start time.';
@@ -39,7 +39,7 @@ function findTimeProblem(times: RushTimes, now: Date, isOpen: boolean): string |
 }
 
 /** Throws a 400 that names the problem. Only a session that is already open may have a start in the past. */
-export function assertValidTimes(times: RushTimes, now: Date, { isOpen }: { isOpen: boolean }): void {
-  const problem = findTimeProblem(times, now, isOpen);
-  if (problem) throw new ApiError(400, 'invalid_times', problem);
+export function assertValidRushTimes(times: RushTimes, now: Date, { isOpen }: { isOpen: boolean }): void {
+  const message = findTimesError(times, now, isOpen);
+  if (message) throw new ApiError(400, 'invalid_times', message);
 }

@@ -1,5 +1,6 @@
 import type { RushSession } from '@charmade/contract/rush';
 
+import type { RushTimes } from '../lib/rush-sessions';
 import {
   executeStatement,
   type Queryable,
@@ -8,7 +9,6 @@ import {
   queryRows,
   type Transaction,
 } from './database';
-import type { RushTimes } from '../lib/rush-sessions';
 
 export interface RushSessionRow extends RushTimes {
   id: string;
@@ -66,7 +66,7 @@ export function findRushSession(db: Queryable, sessionId: string): Promise<RushS
   ]);
 }
 
-export function listSessionsEndingAfter(db: Queryable, time: Date): Promise<RushSessionRow[]> {
+export function listRushSessionsEndingAfter(db: Queryable, time: Date): Promise<RushSessionRow[]> {
   return queryRows<RushSessionRow>(
     db,
     `SELECT ${SESSION_COLUMNS} FROM rush_sessions WHERE ends_at > $1 ORDER BY starts_at`,
@@ -75,7 +75,7 @@ export function listSessionsEndingAfter(db: Queryable, time: Date): Promise<Rush
 }
 
 /** Lists the sessions that have started, until their closing has been announced. */
-export function listStartedSessions(db: Queryable, now: Date): Promise<RushSessionRow[]> {
+export function listStartedRushSessions(db: Queryable, now: Date): Promise<RushSessionRow[]> {
   return queryRows<RushSessionRow>(
     db,
     `SELECT ${SESSION_COLUMNS} FROM rush_sessions WHERE starts_at <= $1 AND announced_state <> 'closed' ORDER BY starts_at`,
@@ -101,7 +101,7 @@ export function listLobbySessions(
   );
 }
 
-export async function deleteSessionsEndedBefore(db: Queryable, cutoff: Date): Promise<void> {
+export async function deleteRushSessionsEndedBefore(db: Queryable, cutoff: Date): Promise<void> {
   await executeStatement(db, 'DELETE FROM rush_sessions WHERE ends_at < $1', [cutoff]);
 }
 

@@ -1,8 +1,8 @@
 import { subDays } from 'date-fns';
 
-import type { ServiceContext } from './context';
 import { deleteGamesBefore } from '../repositories/games';
-import { deleteSessionsEndedBefore } from '../repositories/rush-sessions';
+import { deleteRushSessionsEndedBefore } from '../repositories/rush-sessions';
+import type { ServiceContext } from './context';
 
 // An ended game is kept only so that it can be reported.
 const RETENTION_DAYS = 14;
@@ -14,5 +14,5 @@ export async function deleteOldGames(context: ServiceContext): Promise<void> {
 
 /** Deletes the sessions with their check-ins. */
 export async function deleteOldRushSessions(context: ServiceContext): Promise<void> {
-  await deleteSessionsEndedBefore(context.pool, subDays(context.clock.now(), RETENTION_DAYS));
+  await deleteRushSessionsEndedBefore(context.pool, subDays(context.clock.now(), RETENTION_DAYS));
 }

@@ -1,18 +1,18 @@
-import type { ServiceContext } from './context';
-import { resolveApiError } from './errors';
-import { createGame } from './game-creation';
 import type { Pair } from '../lib/pairs';
 import { mayBeCompatible, type QueuedUser } from '../lib/rush-queue';
-import { getPairingEndTime, getSessionState } from '../lib/rush-sessions';
+import { getPairingEndTime, getRushSessionState } from '../lib/rush-sessions';
 import { runInTransaction } from '../repositories/database';
 import { canStartRushDate, findRushPartnerId, insertRushDate, listQueuedUsers } from '../repositories/rush-dates';
 import {
-  listStartedSessions,
+  listStartedRushSessions,
   type RushSessionRow,
   tryLockPairing,
   updateAnnouncedState,
 } from '../repositories/rush-sessions';
 import { lockUsers } from '../repositories/users';
+import type { ServiceContext } from './context';
+import { resolveApiError } from './errors';
+import { createGame } from './game-creation';
 
 // A partner is usually near the front, so a search sends the candidates to the database in batches.
 const CANDIDATE_BATCH_SIZE = 50;
@@ -63,7 +63,7 @@ async function pairQueuedUsers(context: ServiceContext, session: RushSessionRow)
 }
 
 async function announceStateChange(context: ServiceContext, session: RushSessionRow): Promise<void> {
-  const state = getSessionState(session, context.clock.now());
+  const state = getRushSessionState(session, context.clock.now());
   if (state === session.announcedState || !(await updateAnnouncedState(context.pool, session, state))) return;
   context.emitter.emitToAll('rush:changed', {});
   if (state !== 'open') return;
@@ -77,9 +77,9 @@ async function announceStateChange(context: ServiceContext, session: RushSession
 
 /** Announces the sessions that have opened or closed, and pairs the users who wait in the open ones. */
 export async function runRushSessions(context: ServiceContext): Promise<void> {
-  for (const session of await listStartedSessions(context.pool, context.clock.now())) {
+  for (const session of await listStartedRushSessions(context.pool, context.clock.now())) {
     await announceStateChange(context, session);
-    if (getSessionState(session, context.clock.now()) !== 'open') continue;
+    if (getRushSessionState(session, context.clock.now()) !== 'open') continue;
     // This transaction only holds the lock, so that each date commits and starts as soon as it is paired.
     // A process runs one such job at a time, so waiting for more connections here cannot deadlock the pool.
     await runInTransaction(context.pool, async (db) => {

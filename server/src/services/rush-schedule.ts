@@ -1,19 +1,19 @@
 import { isSameMinute, subDays } from 'date-fns';
 
-import type { ServiceContext } from './context';
-import { logStaffAction } from './staff-actions';
 import { ApiError } from '../lib/api-error';
-import { assertValidTimes, getSessionState, type RushTimes } from '../lib/rush-sessions';
+import { assertValidRushTimes, getRushSessionState, type RushTimes } from '../lib/rush-sessions';
 import type { Staff, StaffAction } from '../lib/staff';
 import { type Queryable, runInTransaction, type Transaction } from '../repositories/database';
 import {
   findRushSession,
   insertRushSession,
-  listSessionsEndingAfter,
+  listRushSessionsEndingAfter,
   lockRushSchedule,
   type RushSessionRow,
   updateRushSession,
 } from '../repositories/rush-sessions';
+import type { ServiceContext } from './context';
+import { logStaffAction } from './staff-actions';
 
 const HISTORY_DAYS = 7;
 
@@ -25,13 +25,13 @@ export async function getRushSession(db: Queryable, sessionId: string): Promise<
   return session;
 }
 
-export async function getEditableSession(
+export async function getEditableRushSession(
   context: ServiceContext,
   db: Queryable,
   sessionId: string,
 ): Promise<RushSessionRow> {
   const session = await getRushSession(db, sessionId);
-  if (getSessionState(session, context.clock.now()) === 'closed') {
+  if (getRushSessionState(session, context.clock.now()) === 'closed') {
     throw new ApiError(409, 'rush_closed', 'This session is over or has been cancelled.');
   }
   return session;
@@ -39,11 +39,11 @@ export async function getEditableSession(
 
 /** Lists the upcoming sessions and those of the last days, by start time. */
 export function listRushSchedule(context: ServiceContext): Promise<RushSessionRow[]> {
-  return listSessionsEndingAfter(context.pool, subDays(context.clock.now(), HISTORY_DAYS));
+  return listRushSessionsEndingAfter(context.pool, subDays(context.clock.now(), HISTORY_DAYS));
 }
 
 async function assertNoOverlap(db: Queryable, { startsAt, endsAt }: RushTimes, ownId: string | null): Promise<void> {
-  const laterSessions = await listSessionsEndingAfter(db, startsAt);
+  const laterSessions = await listRushSessionsEndingAfter(db, startsAt);
   if (laterSessions.some((other) => other.id !== ownId && !other.isCancelled && other.startsAt < endsAt)) {
     throw new ApiError(400, 'invalid_times', 'These times overlap another session.');
   }
@@ -65,7 +65,7 @@ async function changeSchedule(
 
 export async function createRushSession(context: ServiceContext, staff: Staff, input: RushSessionInput): Promise<void> {
   await changeSchedule(context, staff, 'create_rush_session', async (db) => {
-    assertValidTimes(input, context.clock.now(), { isOpen: false });
+    assertValidRushTimes(input, context.clock.now(), { isOpen: false });
     await assertNoOverlap(db, input, null);
     return insertRushSession(db, input);
   });
@@ -79,12 +79,12 @@ export async function editRushSession(
 ): Promise<void> {
   await changeSchedule(context, staff, 'edit_rush_session', async (db) => {
     const now = context.clock.now();
-    const session = await getEditableSession(context, db, sessionId);
-    const isOpen = getSessionState(session, now) === 'open';
+    const session = await getEditableRushSession(context, db, sessionId);
+    const isOpen = getRushSessionState(session, now) === 'open';
     if (isOpen && !isSameMinute(input.startsAt, session.startsAt)) {
       throw new ApiError(400, 'invalid_times', "The start time can't change once the session is open.");
     }
-    assertValidTimes(input, now, { isOpen });
+    assertValidRushTimes(input, now, { isOpen });
     await assertNoOverlap(db, input, sessionId);
     await updateRushSession(db, { ...session, ...input });
     return sessionId;
@@ -94,7 +94,7 @@ export async function editRushSession(
 /** Dates that are under way run to their end. */
 export async function cancelRushSession(context: ServiceContext, staff: Staff, sessionId: string): Promise<void> {
   await changeSchedule(context, staff, 'cancel_rush_session', async (db) => {
-    const session = await getEditableSession(context, db, sessionId);
+    const session = await getEditableRushSession(context, db, sessionId);
     await updateRushSession(db, { ...session, isCancelled: true });
     return sessionId;
   });

@@ -4,7 +4,7 @@ import { subMinutes } from 'date-fns';
 import { ApiError } from '../lib/api-error';
 import { getPairIndex } from '../lib/pairs';
 import { getQueueReturn } from '../lib/rush-queue';
-import { getPairingEndTime, getSessionState } from '../lib/rush-sessions';
+import { getPairingEndTime, getRushSessionState } from '../lib/rush-sessions';
 import { findActiveGameId } from '../repositories/active-participants';
 import { type Queryable, runInTransaction } from '../repositories/database';
 import { findGame } from '../repositories/games';
@@ -32,7 +32,7 @@ async function buildLobbySession(context: ServiceContext, userId: string, row: L
   const hasLeftDate = row.checkInState === 'paired' && !(await findQueueReturn(context.pool, userId, row.gameId));
   return {
     id: row.id,
-    state: getSessionState(row, context.clock.now()),
+    state: getRushSessionState(row, context.clock.now()),
     startsAt: row.startsAt.toISOString(),
     endsAt: row.endsAt.toISOString(),
     pairingEndsAt: getPairingEndTime(row).toISOString(),
@@ -53,7 +53,7 @@ export async function getRushLobby(context: ServiceContext, userId: string): Pro
 }
 
 function assertCheckInOpen(session: RushSessionRow, now: Date): void {
-  const state = getSessionState(session, now);
+  const state = getRushSessionState(session, now);
   if (state === 'scheduled') throw new ApiError(409, 'rush_not_open', "This session hasn't opened yet.");
   if (state === 'closed') throw new ApiError(409, 'rush_closed', 'This session is over.');
   if (now > getPairingEndTime(session)) {
