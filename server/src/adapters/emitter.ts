@@ -5,7 +5,7 @@ import type { Server } from 'socket.io';
 export interface Emitter {
   /** Reaches the user's sockets on every server process. */
   emitToUser<Name extends ServerEventName>(userId: string, name: Name, payload: ServerEventPayload<Name>): void;
-  /** Skips the other processes when the user has a socket on this one. For events whose loss heals itself. */
+  /** Skips the other processes when the user has a socket on this one. For events whose loss the client recovers from. */
   emitToPlayer<Name extends ServerEventName>(userId: string, name: Name, payload: ServerEventPayload<Name>): void;
   /** Reaches every socket on every server process. */
   emitToAll<Name extends ServerEventName>(name: Name, payload: ServerEventPayload<Name>): void;

@@ -11,7 +11,7 @@ export interface RatedClue extends Clue {
 
 export interface RoundClues {
   clue: Clue;
-  /** Changes places with `clue` when the actor swaps. */
+  /** Exchanged with `clue` when the actor swaps. */
   spareClue: Clue;
 }
 

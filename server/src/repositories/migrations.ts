@@ -5,7 +5,7 @@ import { runner } from 'node-pg-migrate';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-/** Applies the pending migrations. An advisory lock makes processes that start together take turns. */
+/** Applies the pending migrations. An advisory lock serializes processes that start together. */
 export async function runMigrations(
   databaseUrl: string,
   logger: Pick<FastifyBaseLogger, 'info' | 'warn' | 'error'>,

@@ -105,7 +105,7 @@ export async function deleteRushSessionsEndedBefore(db: Queryable, cutoff: Date)
   await executeStatement(db, 'DELETE FROM rush_sessions WHERE ends_at < $1', [cutoff]);
 }
 
-/** Makes changes to the schedule take turns, so two schedulers cannot create overlapping sessions. */
+/** Serializes changes to the schedule, so two schedulers cannot create overlapping sessions. */
 export async function lockRushSchedule(db: Transaction): Promise<void> {
   await executeStatement(db, 'LOCK TABLE rush_sessions IN SHARE ROW EXCLUSIVE MODE');
 }

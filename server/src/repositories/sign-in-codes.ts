@@ -5,7 +5,7 @@ export interface CodeRequester {
   ipAddressHash: Buffer;
 }
 
-/** Makes requests from one address or IP address take turns on all processes, so none can slip past a limit. */
+/** Serializes the requests of one address or IP address across processes, so none can exceed a limit. */
 export async function lockCodeRequester(db: Transaction, requester: CodeRequester): Promise<void> {
   await executeStatement(db, 'SELECT pg_advisory_xact_lock($1), pg_advisory_xact_lock($2)', [
     requester.recipientHash.readBigInt64BE(),
