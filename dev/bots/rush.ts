@@ -1,7 +1,9 @@
-import { rushLobbySchema } from '@charmade/contract/rush';
 import { addHours, min as findEarliestDate, startOfHour } from 'date-fns';
 
+import { saveCheckIn } from '@/repositories/rush';
+
 import type { Job } from '../../server/src/jobs/scheduler';
+import { DEFAULT_DATE_SECONDS } from '../../server/src/lib/rush-sessions';
 import { findRushPartnerId, listQueuedUsers } from '../../server/src/repositories/rush-dates';
 import { insertRushSession, listRushSessionsEndingAfter } from '../../server/src/repositories/rush-sessions';
 import type { ServiceContext } from '../../server/src/services/context';
@@ -9,7 +11,6 @@ import type { Bot } from './bot';
 
 const POLL_INTERVAL_MS = 3_000;
 const SESSION_HOURS = 4;
-const DATE_SECONDS = 180;
 
 /** Returns the id of the open session, after creating one when there is none. */
 async function ensureOpenSession({ pool, clock }: ServiceContext): Promise<string> {
@@ -19,7 +20,7 @@ async function ensureOpenSession({ pool, clock }: ServiceContext): Promise<strin
 
   const defaultEndsAt = addHours(startOfHour(now), SESSION_HOURS);
   const endsAt = findEarliestDate([defaultEndsAt, nextSession?.startsAt ?? defaultEndsAt]);
-  return insertRushSession(pool, { startsAt: now, endsAt, dateSeconds: DATE_SECONDS });
+  return insertRushSession(pool, { startsAt: now, endsAt, dateSeconds: DEFAULT_DATE_SECONDS });
 }
 
 /**
@@ -30,32 +31,28 @@ export function createRushJob(bots: Bot[]): Job {
   const botsById = new Map(bots.map((bot) => [bot.user.id, bot]));
   let previousQueue: string[] = [];
 
-  function sendCheckIn(bot: Bot, method: 'PUT' | 'DELETE', sessionId: string): void {
-    bot.startTask(() => bot.api.sendRequest(method, `/rush/sessions/${sessionId}/check-in`, rushLobbySchema));
-  }
-
   async function checkInPartner(context: ServiceContext, sessionId: string, userId: string): Promise<void> {
     const candidateIds = [...botsById.keys()];
     const partnerId = await findRushPartnerId(context.pool, { sessionId, userId, candidateIds }, context.clock.now());
     const bot = partnerId && botsById.get(partnerId);
     if (!bot) return;
-    sendCheckIn(bot, 'PUT', sessionId);
+    bot.startTask(() => saveCheckIn(bot.api, sessionId, true));
     // Moves the bot to the end, so that the next run tries another if this one is busy.
     botsById.delete(partnerId);
     botsById.set(partnerId, bot);
   }
 
-  async function attendRush(context: ServiceContext): Promise<void> {
+  async function checkInBots(context: ServiceContext): Promise<void> {
     const sessionId = await ensureOpenSession(context);
     const queue = (await listQueuedUsers(context.pool, sessionId)).map(({ id }) => id);
     // Waiting for a second run gives two people the time to be paired with each other.
     for (const userId of queue.filter((queuedId) => previousQueue.includes(queuedId))) {
       const unpairedBot = botsById.get(userId);
-      if (unpairedBot) sendCheckIn(unpairedBot, 'DELETE', sessionId);
+      if (unpairedBot) unpairedBot.startTask(() => saveCheckIn(unpairedBot.api, sessionId, false));
       else await checkInPartner(context, sessionId, userId);
     }
     previousQueue = queue;
   }
 
-  return { run: attendRush, intervalMs: POLL_INTERVAL_MS };
+  return { run: checkInBots, intervalMs: POLL_INTERVAL_MS };
 }

@@ -1,21 +1,18 @@
 import { setMaxListeners } from 'node:events';
 
-import { likeReplySchema } from '@charmade/contract/likes';
-import { sparkPageSchema } from '@charmade/contract/sparks';
-
 import { submitInviteAction } from '@/repositories/invites';
+import { listSparks, sendSparkAnswer } from '@/repositories/sparks';
 
+import type { SeededUser } from '../seed/seed-database';
 import { type Bot, type BotOptions, createBot } from './bot';
 import { playGames } from './games';
 import { answerMessages } from './replies';
-import type { SeededUser } from '../seed/seed-database';
 
 function returnLikes(bot: Bot): void {
   async function likeAllSparks(): Promise<void> {
     await bot.waitSeconds(1);
-    const { items } = await bot.api.sendRequest('GET', '/sparks', sparkPageSchema);
-    for (const spark of items)
-      await bot.api.sendRequest('PUT', `/sparks/${spark.id}`, likeReplySchema, { data: { kind: 'like' } });
+    const { items } = await listSparks(bot.api, null);
+    for (const spark of items) await sendSparkAnswer(bot.api, spark.id, 'like');
   }
   bot.handleConnect(likeAllSparks);
   bot.handleEvent('sparks:changed', likeAllSparks);
