@@ -5,13 +5,6 @@ import path from 'node:path';
 
 import fastifyCors from '@fastify/cors';
 
-import { createRushJob } from './bots/rush';
-import { startBots } from './bots/start-bots';
-import { createDatabase, getDatabaseUrl } from './databases';
-import { REPOSITORY_ROOT } from './expo-cli';
-import { seedDatabase } from './seed/seed-database';
-import { startSmtpInbox } from './smtp-inbox';
-import { createTestStore, registerTestStoreRoute } from './test-store';
 import { systemClock } from '../server/src/adapters/clock';
 import { createSmtpMailer } from '../server/src/adapters/mailer';
 import { createDirectoryPhotoStore } from '../server/src/adapters/photo-store';
@@ -19,8 +12,15 @@ import { buildServer } from '../server/src/build-server';
 import { startJobs } from '../server/src/jobs/scheduler';
 import { type Config, parseConfig } from '../server/src/lib/config';
 import { startServer } from '../server/src/start-server';
+import { createRushJob } from './bots/rush';
+import { startBots } from './bots/start-bots';
+import { createDatabase, getDatabaseUrl } from './databases';
+import { REPOSITORY_ROOT } from './expo-cli';
+import { seedDatabase } from './seed/seed-database';
+import { startSmtpInbox } from './smtp-inbox';
+import { createTestStore, registerTestStoreRoute } from './test-store';
 
-const DATABASE_NAME = 'charmade_dev';
+const DEV_DATABASE_NAME = 'charmade_dev';
 const DATA_DIRECTORY = path.join(REPOSITORY_ROOT, '.data');
 
 /** The secret is random, because the local network can reach this server, and stored, so sessions outlive a restart. */
@@ -35,7 +35,7 @@ async function loadTokenSecret(): Promise<string> {
 
 async function createConfig(port: number, smtpUrl: string, stores: Config['stores']): Promise<Config> {
   const config = parseConfig({
-    DATABASE_URL: getDatabaseUrl(DATABASE_NAME),
+    DATABASE_URL: getDatabaseUrl(DEV_DATABASE_NAME),
     HOST: '0.0.0.0',
     PORT: String(port),
     PUBLIC_URL: `http://localhost:${port}`,
@@ -53,8 +53,8 @@ async function createConfig(port: number, smtpUrl: string, stores: Config['store
 
 /** Starts the real server with an SMTP inbox, a test store, the seed and the bots. Returns the function that stops them. */
 export async function startDevServer(port: number): Promise<() => Promise<void>> {
-  await createDatabase(DATABASE_NAME);
-  console.log(`Preparing the ${DATABASE_NAME} database. The first start also imports cities and draws portraits.`);
+  await createDatabase(DEV_DATABASE_NAME);
+  console.log(`Preparing the ${DEV_DATABASE_NAME} database. The first start also imports cities and draws portraits.`);
 
   const inbox = await startSmtpInbox(({ to, code, subject }) => {
     console.log(code ? `Sign-in code for ${to}: ${code}` : `Mail to ${to}: ${subject}`);

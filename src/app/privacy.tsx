@@ -35,7 +35,7 @@ const SECTIONS: PolicySection[] = [
   },
 ];
 
-export default function PrivacyScreen(): ReactNode {
+export default function PrivacySummaryScreen(): ReactNode {
   return (
     <PolicyScreen
       title="Privacy"

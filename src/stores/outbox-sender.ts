@@ -8,14 +8,14 @@ import { sendMessage } from '@/repositories/messages';
 import type { SocketClient } from '@/repositories/socket-client';
 import type { OutboxStore } from '@/stores/outbox';
 
-const STORAGE_KEY = 'outbox';
+const OUTBOX_KEY = 'outbox';
 const MAX_FAILURE_COUNT = 3;
 const RETRY_DELAY_MS = 8_000;
 const RATE_LIMIT_DELAY_MS = 1_000 / MAX_MESSAGES_PER_SECOND;
 const TRANSIENT_ERROR_CODES = ['no_connection', 'unavailable', 'internal_error'];
 
 async function readSavedMessages(storage: KeyValueStorage): Promise<PendingMessage[]> {
-  return pendingMessageSchema.array().parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '[]'));
+  return pendingMessageSchema.array().parse(JSON.parse((await storage.getItem(OUTBOX_KEY)) ?? '[]'));
 }
 
 /**
@@ -95,7 +95,7 @@ export function startOutboxSender({
   const unsubscribeFromStore = store.subscribe(({ messages }) => {
     if (status !== 'running') return;
     // A full disk must not stop the messages from being sent.
-    storage.setItem(STORAGE_KEY, JSON.stringify(messages)).catch(() => {});
+    storage.setItem(OUTBOX_KEY, JSON.stringify(messages)).catch(() => {});
     void sendNextMessage();
   });
   const unsubscribeFromSocket = socket.subscribeToConnection(() => socket.isConnected() && endDelay?.());

@@ -16,7 +16,7 @@ export const HOME_PAGES: Record<StaffRole, { path: string; title: string }> = {
   scheduler: { path: '/admin/rush', title: 'Rush schedule' },
 };
 
-function formatTime(time: Date | string): string {
+function formatUtcTime(time: Date | string): string {
   return format(time, "d MMM yyyy, HH:mm 'UTC'", { in: tz('UTC') });
 }
 
@@ -26,7 +26,7 @@ export async function registerViews(app: FastifyInstance): Promise<void> {
     root: fileURLToPath(new URL('views', import.meta.url)),
     layout: 'layout.eta',
     production: true,
-    defaultContext: { formatTime, homePages: HOME_PAGES },
+    defaultContext: { formatUtcTime, homePages: HOME_PAGES },
   });
 
   const stylesheet = await readFile(new URL('console.css', import.meta.url));

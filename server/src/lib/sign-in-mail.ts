@@ -4,14 +4,14 @@ import type { Mail } from '../adapters/mailer';
 
 const INSTRUCTION = `Enter it to sign in. It works once, for the next ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`;
 const WARNING = "Keep it to yourself: we'll never ask you for it. If you didn't ask for a code, ignore this email.";
-const TAGLINE = 'Skip the small talk. Act it out.';
+const FOOTER_TEXT = 'Skip the small talk. Act it out.';
 
 /** Mail clients ignore style sheets, so the HTML uses a table and inline styles. It loads nothing remote. */
 export function createSignInMail(email: string, code: string): Mail {
   return {
     to: email,
     subject: `${code} is your Charmade code`,
-    text: [`Your Charmade code is ${code}`, INSTRUCTION, WARNING, `Charmade\n${TAGLINE}\n`].join('\n\n'),
+    text: [`Your Charmade code is ${code}`, INSTRUCTION, WARNING, `Charmade\n${FOOTER_TEXT}\n`].join('\n\n'),
     html: `<!doctype html>
 <html lang="en">
   <head>
@@ -31,7 +31,7 @@ export function createSignInMail(email: string, code: string): Mail {
           <p style="margin:0;color:#6B5563;font-size:14px;line-height:20px">${WARNING}</p>
         </td>
       </tr>
-      <tr><td style="padding:16px 8px;color:#6B5563;font-size:14px">${TAGLINE}</td></tr>
+      <tr><td style="padding:16px 8px;color:#6B5563;font-size:14px">${FOOTER_TEXT}</td></tr>
     </table>
   </body>
 </html>`,

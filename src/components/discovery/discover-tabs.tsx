@@ -6,8 +6,8 @@ import CountBadge from '@/components/ui/count-badge';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY, radii, spacing } from '@/theme/tokens';
 
-const TABS = ['Swipe', 'Browse', 'Sparks'] as const;
-export type DiscoverTab = (typeof TABS)[number];
+const DISCOVER_TABS = ['Swipe', 'Browse', 'Sparks'] as const;
+export type DiscoverTab = (typeof DISCOVER_TABS)[number];
 
 export default function DiscoverTabs({
   selectedTab,
@@ -21,7 +21,7 @@ export default function DiscoverTabs({
   const { colors } = useAppTheme();
   return (
     <View role="tablist" style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
-      {TABS.map((tab) => {
+      {DISCOVER_TABS.map((tab) => {
         const isSelected = tab === selectedTab;
         const badgeCount = tab === 'Sparks' ? sparkCount : 0;
         return (

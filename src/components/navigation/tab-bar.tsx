@@ -11,7 +11,7 @@ import { PRESSED_OPACITY, radii, spacing } from '@/theme/tokens';
 
 type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
 
-const TABS: { routeName: string; title: string; icon: IconName; selectedIcon: IconName }[] = [
+const MAIN_TABS: { routeName: string; title: string; icon: IconName; selectedIcon: IconName }[] = [
   { routeName: 'index', title: 'Discover', icon: 'cards-outline', selectedIcon: 'cards' },
   { routeName: 'rush', title: 'Rush', icon: 'lightning-bolt-outline', selectedIcon: 'lightning-bolt' },
   { routeName: 'chats', title: 'Chats', icon: 'chat-outline', selectedIcon: 'chat' },
@@ -23,7 +23,7 @@ export default function TabBar({ state, navigation, insets }: TabBarProps): Reac
   const unreadCount = useUnreadCount();
   return (
     <View role="tablist" style={[styles.bar, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}>
-      {TABS.map(({ routeName, title, icon, selectedIcon }) => {
+      {MAIN_TABS.map(({ routeName, title, icon, selectedIcon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const badgeCount = routeName === 'chats' ? unreadCount : 0;
         const colorRole = isSelected ? 'primary' : 'onSurfaceVariant';

@@ -8,11 +8,11 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 import { formatCountdown } from '@/lib/countdown';
 import type { ColorRole } from '@/theme/colors';
 
-const SIZE = 52;
+const RING_SIZE = 52;
 const STROKE_WIDTH = 4;
-const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE_PROPS = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH };
+const CIRCLE_PROPS = { cx: RING_SIZE / 2, cy: RING_SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH };
 
 export default function CountdownRing({
   remainingSeconds,
@@ -29,7 +29,7 @@ export default function CountdownRing({
   return (
     <View accessible role="timer" aria-label={`Seconds left: ${remainingSeconds}`} style={styles.ring}>
       <View style={styles.circles}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={RING_SIZE} height={RING_SIZE}>
           <Circle {...CIRCLE_PROPS} fill={colors.background} stroke={colors.outlineVariant} />
           <Circle {...CIRCLE_PROPS} fill="none" stroke={colors[color]} strokeDasharray={[arcLength, CIRCUMFERENCE]} />
         </Svg>
@@ -42,7 +42,7 @@ export default function CountdownRing({
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   // An SVG circle starts at its right; the rotation starts the arc at the top.
   circles: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });
