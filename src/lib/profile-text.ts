@@ -2,6 +2,8 @@ import type { City } from '@charmade/contract/cities';
 import type { Preferences } from '@charmade/contract/preferences';
 import { type Gender, genderSchema } from '@charmade/contract/profiles';
 
+export const GENDER_LABELS: Record<Gender, string> = { woman: 'Woman', man: 'Man', nonbinary: 'Nonbinary' };
+
 export const PLURAL_GENDER_LABELS: Record<Gender, string> = {
   woman: 'Women',
   man: 'Men',

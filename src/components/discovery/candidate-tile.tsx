@@ -1,20 +1,18 @@
 import type { Candidate } from '@charmade/contract/candidates';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import NameAndAge from '@/components/discovery/name-and-age';
 import OverlayText from '@/components/discovery/overlay-text';
 import PhotoTile from '@/components/discovery/photo-tile';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useSharedInterests } from '@/hooks/use-shared-interests';
 import { formatNameAndAge, formatTileCaption } from '@/lib/candidate-text';
 import { mediaColors } from '@/theme/tokens';
 
-const MIN_REGULAR_SCREEN_WIDTH = 360;
-
 export default function CandidateTile({ candidate }: { candidate: Candidate }): ReactNode {
   const router = useRouter();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
+  const isCompact = useIsNarrowScreen();
   const sharedInterests = useSharedInterests(candidate.interests);
   const caption = formatTileCaption(candidate.distanceKm, sharedInterests.length);
   return (

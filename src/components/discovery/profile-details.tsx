@@ -9,7 +9,7 @@ import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useSharedInterests } from '@/hooks/use-shared-interests';
 import { formatLocation, formatNameAndAge } from '@/lib/candidate-text';
-import { GENDER_LABELS } from '@/lib/gender-labels';
+import { GENDER_LABELS } from '@/lib/profile-text';
 import { radii, spacing } from '@/theme/tokens';
 
 // Leaves room for the name under the photo on the shortest screens.

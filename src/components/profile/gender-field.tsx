@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import ChipGroup from '@/components/profile/chip-group';
 import SelectableChip from '@/components/ui/selectable-chip';
 import { useProfileField } from '@/hooks/use-profile-field';
-
-const GENDER_LABELS: Record<Gender, string> = { woman: 'Woman', man: 'Man', nonbinary: 'Nonbinary' };
+import { GENDER_LABELS } from '@/lib/profile-text';
 
 export default function GenderField(): ReactNode {
   const { value, errorMessage, setValue } = useProfileField('gender');

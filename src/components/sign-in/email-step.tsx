@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import WelcomeIllustration from '@/components/sign-in/welcome-illustration';
@@ -11,12 +11,11 @@ import AppText from '@/components/ui/app-text';
 import PillButton from '@/components/ui/pill-button';
 import SafeScreen from '@/components/ui/safe-screen';
 import TextField from '@/components/ui/text-field';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useRequestSignInCode } from '@/hooks/use-sign-in';
 import { getErrorMessage, hasErrorCode } from '@/lib/request-error';
 import { CONTROL_HEIGHT, spacing } from '@/theme/tokens';
 
-// Below this width, the tagline's first sentence would wrap.
-const MIN_REGULAR_WIDTH = 360;
 // Keeps the field's error and the button above the keyboard.
 const KEYBOARD_OFFSET = 2 * CONTROL_HEIGHT + spacing.md;
 
@@ -28,7 +27,7 @@ export default function EmailStep({
   onCodeSent: (email: string) => void;
 }): ReactNode {
   const router = useRouter();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isCompact = useIsNarrowScreen();
   const codeRequest = useRequestSignInCode();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(codeRequestSchema),

@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import AppText from '@/components/ui/app-text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 /** Shows and announces an error. Renders nothing without a message. */
 export default function ErrorText({
@@ -11,9 +11,7 @@ export default function ErrorText({
   message: string | null | undefined;
   isCentered?: boolean;
 }): ReactNode {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (
