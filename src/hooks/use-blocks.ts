@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useAppServices } from '@/hooks/use-app-services';
+import { CURSOR_PAGING_OPTIONS, listPageItems } from '@/lib/pages';
 import type { ApiClient } from '@/repositories/api-client';
 import { blockUser, listBlocks, unblockUser, unmatchPartner } from '@/repositories/blocks';
 import { removeCachedCandidate } from '@/stores/discovery-cache';
@@ -50,8 +51,7 @@ export function useBlocks(): UseInfiniteQueryResult<Block[]> {
   return useInfiniteQuery({
     queryKey: ['blocks'],
     queryFn: ({ pageParam }) => listBlocks(api, pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...CURSOR_PAGING_OPTIONS,
+    select: ({ pages }) => listPageItems(pages),
   });
 }

@@ -11,6 +11,7 @@ import { useEffect, useState } from 'react';
 
 import { useAppServices } from '@/hooks/use-app-services';
 import { type UnansweredList, useUnansweredList } from '@/hooks/use-unanswered-list';
+import { CURSOR_PAGING_OPTIONS } from '@/lib/pages';
 import { getDiscoverySuggestions, getUserProfile, listCandidates } from '@/repositories/candidates';
 import { deleteAllPasses } from '@/repositories/likes';
 import { resetAnswers, useAnswerStore } from '@/stores/answers';
@@ -31,8 +32,7 @@ export function useCandidates(): UnansweredList<Candidate> {
   const query = useInfiniteQuery({
     queryKey: CANDIDATE_LIST_QUERY_KEY,
     queryFn: ({ pageParam }) => listCandidates(api, pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING_OPTIONS,
     meta: { isPersisted: true },
   });
   const list = useUnansweredList(query, ({ id }) => id);

@@ -10,6 +10,7 @@ import {
 import { useIsFocused } from 'expo-router';
 
 import { useAppServices } from '@/hooks/use-app-services';
+import { CURSOR_PAGING_OPTIONS, listPageItems } from '@/lib/pages';
 import { consentToConversation, getConversation, listConversations } from '@/repositories/conversations';
 import {
   CHAT_REFETCH_INTERVAL_MS,
@@ -25,9 +26,8 @@ export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
   return useInfiniteQuery({
     queryKey: CONVERSATION_LIST_QUERY_KEY,
     queryFn: ({ pageParam, signal }) => listConversations(api, pageParam, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    ...CURSOR_PAGING_OPTIONS,
+    select: ({ pages }) => listPageItems(pages),
     refetchInterval: isFocused && CHAT_REFETCH_INTERVAL_MS,
     meta: { isPersisted: true },
   });

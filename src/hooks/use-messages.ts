@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
 import { useAppServices } from '@/hooks/use-app-services';
 import { useIsSocketConnected } from '@/hooks/use-socket';
+import { CURSOR_PAGING_OPTIONS, listPageItems } from '@/lib/pages';
 import { markConversationRead } from '@/repositories/conversations';
 import { listMessages } from '@/repositories/messages';
 import { cacheReadPosition, CHAT_REFETCH_INTERVAL_MS, getMessagesQueryKey } from '@/stores/chat-cache';
@@ -15,9 +16,8 @@ export function useMessages(conversationId: string): UseInfiniteQueryResult<Mess
   return useInfiniteQuery({
     queryKey: getMessagesQueryKey(conversationId),
     queryFn: ({ pageParam, signal }) => listMessages(api, conversationId, pageParam, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items).reverse(),
+    ...CURSOR_PAGING_OPTIONS,
+    select: ({ pages }) => listPageItems(pages).reverse(),
     staleTime: 0,
     refetchInterval: CHAT_REFETCH_INTERVAL_MS,
   });

@@ -3,6 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { useAppServices } from '@/hooks/use-app-services';
 import { type UnansweredList, useUnansweredList } from '@/hooks/use-unanswered-list';
+import { CURSOR_PAGING_OPTIONS } from '@/lib/pages';
 import { listSparks } from '@/repositories/sparks';
 import { getSparkAnswerId } from '@/stores/answers';
 import { SPARKS_QUERY_KEY } from '@/stores/discovery-cache';
@@ -12,8 +13,7 @@ export function useSparks(): UnansweredList<Spark> & { totalCount: number } {
   const query = useInfiniteQuery({
     queryKey: SPARKS_QUERY_KEY,
     queryFn: ({ pageParam }) => listSparks(api, pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING_OPTIONS,
     meta: { isPersisted: true },
   });
   const list = useUnansweredList(query, getSparkAnswerId);

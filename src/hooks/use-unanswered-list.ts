@@ -1,6 +1,7 @@
 import type { Page } from '@charmade/contract/pages';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 
+import { listPageItems } from '@/lib/pages';
 import { useAnswerStore } from '@/stores/answers';
 
 export interface UnansweredList<Item> {
@@ -22,7 +23,7 @@ export function useUnansweredList<Item>(
   const { data, error, isSuccess, isFetching, hasNextPage, fetchNextPage, refetch } = query;
   const answers = useAnswerStore((state) => state.answers);
   // A user whose position changes between two requests can be on both pages.
-  const itemsById = new Map(data?.pages.flatMap(({ items }) => items).map((item) => [getAnswerId(item), item]));
+  const itemsById = new Map(listPageItems(data?.pages).map((item) => [getAnswerId(item), item]));
   const loadedItems = [...itemsById.values()];
 
   return {

@@ -2,6 +2,8 @@ import type { Conversation } from '@charmade/contract/conversations';
 import type { Message } from '@charmade/contract/messages';
 import type { Page } from '@charmade/contract/pages';
 
+import { listPageItems } from './pages';
+
 export interface PageUpdate<Item> {
   pages: Page<Item>[];
   /** True when an event was lost or is late, so only the server knows the right content. */
@@ -29,7 +31,7 @@ export function addMessageToList(
   conversationId: string,
   message: Message,
 ): PageUpdate<Conversation> {
-  const conversation = pages.flatMap(({ items }) => items).find(({ id }) => id === conversationId);
+  const conversation = listPageItems(pages).find(({ id }) => id === conversationId);
   if (!conversation) return { pages, needsRefetch: true };
   const lastSequence = conversation.lastMessage?.sequence ?? 0;
   if (message.sequence <= lastSequence) return { pages, needsRefetch: false };

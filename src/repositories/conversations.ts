@@ -12,7 +12,7 @@ import type { ApiClient } from '@/repositories/api-client';
 
 export function listConversations(
   api: ApiClient,
-  cursor: string | undefined,
+  cursor: string | null,
   signal: AbortSignal,
 ): Promise<Page<Conversation>> {
   return api.sendRequest('GET', '/conversations', conversationPageSchema, { params: { cursor }, signal });

@@ -7,7 +7,7 @@ import type { SocketClient } from '@/repositories/socket-client';
 export function listMessages(
   api: ApiClient,
   conversationId: string,
-  cursor: string | undefined,
+  cursor: string | null,
   signal: AbortSignal,
 ): Promise<Page<Message>> {
   return api.sendRequest('GET', `/conversations/${conversationId}/messages`, messagePageSchema, {

@@ -4,6 +4,7 @@ import type { Page } from '@charmade/contract/pages';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { addMessageToHistory, addMessageToList, markReadInList, type PageUpdate } from '@/lib/chat-pages';
+import { listPageItems } from '@/lib/pages';
 import { refetchQueries } from '@/stores/query-refetch';
 
 /** How often visible chat data is read again. A lost event that no later event follows leaves no gap to detect. */
@@ -38,7 +39,7 @@ function updatePages<Item>(
 
 export function findListedConversation(queryClient: QueryClient, conversationId: string): Conversation | undefined {
   const list = queryClient.getQueryData<InfiniteData<Page<Conversation>>>(CONVERSATION_LIST_QUERY_KEY);
-  return list?.pages.flatMap(({ items }) => items).find(({ id }) => id === conversationId);
+  return listPageItems(list?.pages).find(({ id }) => id === conversationId);
 }
 
 export function cacheMessage(queryClient: QueryClient, conversationId: string, message: Message, isOwn: boolean): void {

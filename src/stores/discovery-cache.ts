@@ -3,6 +3,8 @@ import type { LikeAllowance } from '@charmade/contract/likes';
 import type { Page } from '@charmade/contract/pages';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
+import { listPageItems } from '@/lib/pages';
+
 export const CANDIDATES_QUERY_KEY = ['candidates'];
 export const CANDIDATE_LIST_QUERY_KEY = [...CANDIDATES_QUERY_KEY, 'list'];
 export const SPARKS_QUERY_KEY = ['sparks'];
@@ -27,7 +29,7 @@ function updateCandidatePages(
 
 export function findCachedCandidate(queryClient: QueryClient, userId: string): Candidate | undefined {
   const data = queryClient.getQueryData<CandidatePages>(CANDIDATE_LIST_QUERY_KEY);
-  return data?.pages.flatMap(({ items }) => items).find(({ id }) => id === userId);
+  return listPageItems(data?.pages).find(({ id }) => id === userId);
 }
 
 export function removeCachedCandidate(queryClient: QueryClient, userId: string): void {
