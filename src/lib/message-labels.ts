@@ -1,8 +1,7 @@
 import type { Conversation } from '@charmade/contract/conversations';
 import type { SystemEvent } from '@charmade/contract/messages';
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-
-const DAYS_IN_WEEK = 7;
 
 export function formatClockTime(date: Date, locale?: string): string {
   return date.toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' });
@@ -13,7 +12,7 @@ function formatPastDay(date: Date, now: Date, locale?: string): string | null {
   const dayCount = differenceInCalendarDays(now, date);
   if (dayCount <= 0) return null;
   if (dayCount === 1) return 'Yesterday';
-  if (dayCount < DAYS_IN_WEEK) return date.toLocaleDateString(locale, { weekday: 'short' });
+  if (dayCount < daysInWeek) return date.toLocaleDateString(locale, { weekday: 'short' });
   const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
   return date.toLocaleDateString(locale, { day: 'numeric', month: 'short', year });
 }

@@ -1,16 +1,16 @@
 import type { RushSession } from '@charmade/contract/rush';
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { formatClockTime } from '@/lib/message-labels';
 
 const NEAR_DAY_NAMES = ['Today', 'Tomorrow'];
-const DAYS_IN_WEEK = 7;
 
 /** "Today", "Tomorrow", "Friday", or "Friday 26 June" from a week ahead. */
 export function formatUpcomingDay(date: Date, now: Date, locale?: string): string {
   const dayCount = differenceInCalendarDays(date, now);
-  const dateOptions = dayCount < DAYS_IN_WEEK ? {} : ({ day: 'numeric', month: 'long' } as const);
+  const dateOptions = dayCount < daysInWeek ? {} : ({ day: 'numeric', month: 'long' } as const);
   return NEAR_DAY_NAMES[dayCount] ?? date.toLocaleDateString(locale, { weekday: 'long', ...dateOptions });
 }
 

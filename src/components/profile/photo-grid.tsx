@@ -2,9 +2,9 @@ import { MAX_PHOTO_COUNT } from '@charmade/contract/profiles';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import DraftPhotoTile from '@/components/profile/draft-photo-tile';
 import DraggableTile from '@/components/profile/draggable-tile';
 import EmptyPhotoSlot from '@/components/profile/empty-photo-slot';
-import PhotoTile from '@/components/profile/photo-tile';
 import { useDraftPhotos } from '@/hooks/use-draft-photos';
 import { moveItem } from '@/lib/lists';
 import { calculateTilePosition, calculateTileSize, findDropIndex, PHOTO_GRID_GAP } from '@/lib/photo-grid-layout';
@@ -48,7 +48,7 @@ export default function PhotoGrid({ onPhotoPress }: { onPhotoPress: (index: numb
             setDraggedIndex(null);
           }}
         >
-          <PhotoTile
+          <DraftPhotoTile
             photo={photo}
             photoNumber={displayedPhotos.indexOf(photo) + 1}
             onPress={() => onPhotoPress(index)}

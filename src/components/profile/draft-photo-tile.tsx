@@ -11,7 +11,7 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 import type { DraftPhoto } from '@/hooks/use-profile-form';
 import { mediaColors, MIN_TOUCH_SIZE, PRESSED_OPACITY, radii, spacing } from '@/theme/tokens';
 
-export default function PhotoTile({
+export default function DraftPhotoTile({
   photo,
   photoNumber,
   onPress,
