@@ -3,8 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { clientEvents } from '@charmade/contract/events';
 import { describe, expect, it } from 'vitest';
 
-import { listEndpoints } from './endpoints';
-import { listMutations, sampleInputs } from './schema-inputs';
+import { encodeCursor } from '../../server/src/lib/cursors';
 import { TEST_CITIES } from '../cities';
 import { createTestGame } from '../games';
 import { startStrangerHello } from '../hellos';
@@ -13,6 +12,8 @@ import { sendTestMessage } from '../messages';
 import { setUpTestServer } from '../server-suite';
 import { signInTestStaff } from '../staff';
 import { createTestUser } from '../users';
+import { listEndpoints } from './endpoints';
+import { listMutations, sampleInputs } from './schema-inputs';
 
 const DEEPLY_NESTED = JSON.parse(`${'{"a":'.repeat(1000)}0${'}'.repeat(1000)}`);
 const WRONG_TYPES = [undefined, null, true, 0.5, '', [], DEEPLY_NESTED];
@@ -153,8 +154,8 @@ describe('no failure and no change of data follows', () => {
       [timestamp, guesser.id],
     ];
     const badValues = [...UNSTORABLE_VALUES, null, -1, '0000-01-01T00:00:00.000Z'];
-    const cursors = [...badValues, ...sortKeys.flatMap((sortKey) => listMutations(sortKey, badValues))].map((sortKey) =>
-      Buffer.from(JSON.stringify(sortKey)).toString('base64url'),
+    const cursors = [...badValues, ...sortKeys.flatMap((sortKey) => listMutations(sortKey, badValues))].map(
+      encodeCursor,
     );
     const pagedEndpoints = endpoints.filter(({ schema }) => schema.shape.querystring?.shape.cursor);
 

@@ -3,6 +3,10 @@ import type { z } from 'zod';
 
 import { ApiError } from './api-error';
 
+export function encodeCursor(sortKey: unknown): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
 /** Returns the sort key in `cursor`, or null for the first page. */
 export function decodeCursor<SortKey>(sortKeySchema: z.ZodType<SortKey>, cursor: string | undefined): SortKey | null {
   if (!cursor) return null;
@@ -21,5 +25,5 @@ export function createPage<Row>(rows: Row[], pageSize: number, getSortKey: (row:
   const items = rows.slice(0, pageSize);
   const lastRow = items.at(-1);
   if (rows.length <= pageSize || !lastRow) return { items, nextCursor: null };
-  return { items, nextCursor: Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url') };
+  return { items, nextCursor: encodeCursor(getSortKey(lastRow)) };
 }

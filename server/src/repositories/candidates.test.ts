@@ -4,20 +4,21 @@ import { genderSchema } from '@charmade/contract/profiles';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { listCandidateRows } from './candidates';
-import { insertCities } from './cities';
+import type { ValueOf } from '../../../test/arbitraries';
 import { TEST_CITIES } from '../../../test/cities';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser } from '../../../test/users';
+import { listCandidateRows } from './candidates';
+import { insertCities } from './cities';
 
 const TODAY = '2026-06-15';
 const PAGE_SIZE = 2;
 const PROPERTY_OPTIONS = { seed: 20260615, numRuns: 15 };
 const PROPERTY_TIMEOUT_MS = 120_000;
 
-// The twin has Bradford's coordinates, so the two are at the same distance from every viewer.
-const BRADFORD_TWIN = { ...TEST_CITIES.bradford, id: 1, name: 'Bradford Twin' };
-const CITIES = [...Object.values(TEST_CITIES), BRADFORD_TWIN];
+// The copy has Bradford's coordinates, so the two are at the same distance from every viewer.
+const BRADFORD_COPY = { ...TEST_CITIES.bradford, id: 1, name: 'Bradford Copy' };
+const CITIES = [...Object.values(TEST_CITIES), BRADFORD_COPY];
 
 /** Each statement makes the user `$2` ineligible for the viewer `$1`. */
 const EXCLUSION_STATEMENTS = [
@@ -31,7 +32,7 @@ const EXCLUSION_STATEMENTS = [
 ];
 
 const server = await setUpTestServer();
-await insertCities(server.context.pool, [BRADFORD_TWIN]);
+await insertCities(server.context.pool, [BRADFORD_COPY]);
 
 const exclusionArbitrary = fc.constantFrom(...EXCLUSION_STATEMENTS);
 const traitsArbitrary = fc.record({
@@ -54,7 +55,7 @@ const scenarioArbitrary = fc.record({
 });
 
 type City = (typeof CITIES)[number];
-type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
 type ModelUser = ValueOf<typeof traitsArbitrary> & { id: string };
 type Model = { viewerId: string; city: City; preferences: Preferences; users: ModelUser[] };
 
@@ -122,7 +123,7 @@ it('lists the same users in the same order as a plain filter', { timeout: PROPER
 
 it('repeats nobody and skips nobody while users join and leave', { timeout: PROPERTY_TIMEOUT_MS }, async () => {
   const changeArbitrary = fc.record({
-    newcomer: traitsArbitrary,
+    addedUser: traitsArbitrary,
     leaverIndex: fc.nat(),
     exclusion: exclusionArbitrary,
   });
@@ -136,7 +137,7 @@ it('repeats nobody and skips nobody while users join and leave', { timeout: PROP
       if (!change) return;
       const leaver = model.users.find(({ id }) => id === initialIds[change.leaverIndex % initialIds.length]);
       if (leaver && !leaver.exclusion) await excludeUser(model, leaver, change.exclusion);
-      await addUser(model, change.newcomer);
+      await addUser(model, change.addedUser);
     });
 
     const alwaysEligibleIds = listExpectedIds(model).filter((id) => initialIds.includes(id));

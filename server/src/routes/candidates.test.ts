@@ -7,14 +7,11 @@ import { createTestCandidates, listCandidateIds, sendTestLike } from '../../../t
 import { createMatchedPair } from '../../../test/matches';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser, type TestUser, type TestUserOptions } from '../../../test/users';
+import { encodeCursor } from '../lib/cursors';
 
 const server = await setUpTestServer();
 
 const CANDIDATE_KEYS = ['age', 'bio', 'cityName', 'displayName', 'distanceKm', 'gender', 'id', 'interests', 'photos'];
-
-function encodeCursor(sortKey: unknown): string {
-  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
-}
 
 describe('GET /candidates', () => {
   it('is empty for the only user', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { INTERESTS } from '@charmade/contract/interests';
+import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { TEST_CITIES } from '../../../test/cities';
@@ -10,7 +11,6 @@ import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser, type TestUser } from '../../../test/users';
 import { createPhotoUrl } from '../lib/photo-urls';
 
-const DAY_SECONDS = 86_400;
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const PREFERENCES = { genders: ['man'], ageMin: 25, ageMax: 35, maxKm: 40 };
 
@@ -111,7 +111,7 @@ describe('PUT /me/profile', () => {
   it('leaves only the replaced photos to the cleanup job', async () => {
     const user = await createTestUser(server, { photoCount: 2 });
     await saveProfile(user, { photoIds: [(await uploadTestPhoto(user)).id] });
-    server.clock.advanceSeconds(DAY_SECONDS);
+    server.clock.advanceSeconds(secondsInDay);
 
     await server.runCleanupJobs();
 

@@ -1,10 +1,9 @@
+import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { createTestStore } from '../../../dev/test-store';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser } from '../../../test/users';
-
-const DAY_SECONDS = 24 * 60 * 60;
 
 const trustedStore = await createTestStore();
 const untrustedStore = await createTestStore();
@@ -127,8 +126,8 @@ describe('a pending purchase', () => {
 });
 
 it.each([
-  [7 * DAY_SECONDS - 1, '2026-06-22T12:00:00.000Z'],
-  [7 * DAY_SECONDS, null],
+  [7 * secondsInDay - 1, '2026-06-22T12:00:00.000Z'],
+  [7 * secondsInDay, null],
 ])("reports a week's pass after %i s as %s", async (elapsedSeconds, expectedGoldUntil) => {
   const user = await createTestUser(server);
   await sendReceipt(user, { store: 'app_store' });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { createTestGame } from '../../../test/games';
@@ -12,8 +13,6 @@ import { setUpTestServer } from '../../../test/server-suite';
 import { signInTestStaff } from '../../../test/staff';
 import { createTestUser } from '../../../test/users';
 import { listReportsAgainst } from '../repositories/reports';
-
-const DAY_SECONDS = 24 * 60 * 60;
 
 const server = await setUpTestServer();
 
@@ -57,8 +56,8 @@ describe('POST /reports', () => {
   });
 
   it.each([
-    [DAY_SECONDS - 1, 429],
-    [DAY_SECONDS, 200],
+    [secondsInDay - 1, 429],
+    [secondsInDay, 200],
   ])('answers a 21st report after %i s with %i', async (seconds, expectedStatus) => {
     const reporter = await createTestUser(server);
     const target = await createTestUser(server, { photoCount: 0 });
@@ -190,7 +189,7 @@ describe('evidence cleanup', () => {
     const reportId = await createTestReport(await createTestUser(server, { photoCount: 0 }), target, { text: 'Rude' });
     const moderator = await signInTestStaff(server, 'moderator');
     if (state !== 'open') await moderator.submitForm(`/reports/${reportId}/resolution`, { state });
-    await server.advanceClock(days * DAY_SECONDS);
+    await server.advanceClock(days * secondsInDay);
 
     await server.runCleanupJobs();
 

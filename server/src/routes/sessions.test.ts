@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { startSmtpInbox } from '../../../dev/smtp-inbox';
@@ -9,7 +10,6 @@ import { createTestSession, requestSignInCode, signInByEmail } from '../../../te
 import { createTestUser } from '../../../test/users';
 
 const EMAIL = 'ana.silva@example.com';
-const DAY_SECONDS = 24 * 60 * 60;
 
 const server = await setUpTestServer();
 
@@ -218,9 +218,9 @@ describe('POST /auth/refresh', () => {
     [90, 401],
   ])('answers a token that was last used %i days ago with %i', async (idleDays, expectedStatus) => {
     const { refreshToken } = await startSession();
-    server.clock.advanceSeconds(30 * DAY_SECONDS);
+    server.clock.advanceSeconds(30 * secondsInDay);
     const { body } = await refreshTokens(refreshToken);
-    server.clock.advanceSeconds(idleDays * DAY_SECONDS);
+    server.clock.advanceSeconds(idleDays * secondsInDay);
 
     expect((await refreshTokens(body.refreshToken)).status).toBe(expectedStatus);
   });
@@ -250,7 +250,7 @@ describe('the cleanup job', () => {
   it.each([
     [3599, { codeCount: 1, sessionCount: 1 }],
     [3600, { codeCount: 0, sessionCount: 1 }],
-    [90 * DAY_SECONDS, { codeCount: 0, sessionCount: 0 }],
+    [90 * secondsInDay, { codeCount: 0, sessionCount: 0 }],
   ])('leaves, %i s after a sign-in, %j', async (elapsedSeconds, expectedCounts) => {
     await signInByEmail(server, EMAIL);
     server.clock.advanceSeconds(elapsedSeconds);

@@ -2,6 +2,7 @@ import type { Gender } from '@charmade/contract/profiles';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
+import type { ValueOf } from '../../../test/arbitraries';
 import { TEST_CITIES } from '../../../test/cities';
 import { createQueuedUser, createTestRushSession, listRushPairs, sendCheckIn } from '../../../test/rush';
 import { setUpTestServer } from '../../../test/server-suite';
@@ -24,7 +25,7 @@ const attendeeArbitrary = fc.record({
   }),
   blockedIndex: fc.nat(2 * USER_COUNT),
 });
-type Attendee = (typeof attendeeArbitrary extends fc.Arbitrary<infer Value> ? Value : never) & { index: number };
+type Attendee = ValueOf<typeof attendeeArbitrary> & { index: number };
 
 const server = await setUpTestServer();
 
