@@ -3,6 +3,7 @@ import { deepStrictEqual, ok } from 'node:assert';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import type { ValueOf } from '../../../test/arbitraries';
 import { ApiError } from './api-error';
 import type { GameAction, GameCommand } from './game-commands';
 import { transitionGame } from './game-machine';
@@ -51,7 +52,7 @@ const stepArbitrary = fc.record({
 const scenarioArbitrary = fc.noBias(
   fc.record({ isRush: fc.boolean(), steps: fc.array(stepArbitrary, { maxLength: 90, size: 'max' }) }),
 );
-type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type Scenario = ValueOf<typeof scenarioArbitrary>;
 
 function transitionOrRefuse(state: GameState, command: GameCommand | null, time: GameTime): GameState {
   try {
