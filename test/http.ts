@@ -24,3 +24,10 @@ export async function sendRequest(
   const text = await response.text();
   return { status: response.status, body: text ? JSON.parse(text) : null };
 }
+
+export async function getReplyBody(
+  client: { sendRequest(method: HttpMethod, path: string): Promise<HttpReply> },
+  path: string,
+): Promise<HttpReply['body']> {
+  return (await client.sendRequest('GET', path)).body;
+}

@@ -1,8 +1,8 @@
 import type { SessionTokens } from '@charmade/contract/sessions';
 
-import { type HttpMethod, type HttpReply, sendRequest } from './http';
-import type { TestServer } from './server';
 import { createSession } from '../server/src/services/sessions';
+import { getReplyBody, sendRequest, type HttpMethod, type HttpReply } from './http';
+import type { TestServer } from './server';
 
 type ServerWithInbox = Pick<TestServer, 'url' | 'inbox'>;
 
@@ -32,4 +32,10 @@ export async function signInByEmail(server: ServerWithInbox, email: string): Pro
     ...tokens,
     sendRequest: (method, path, body) => sendRequest(server, method, path, { body, accessToken: tokens.accessToken }),
   };
+}
+
+/** Signs in as `email`, and returns the status of the account that the address then has. */
+export async function getStatusAfterSignIn(server: ServerWithInbox, email: string): Promise<string> {
+  const { status } = await getReplyBody(await signInByEmail(server, email), '/me');
+  return status;
 }

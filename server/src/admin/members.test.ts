@@ -5,7 +5,7 @@ import { sendTestMessage } from '../../../test/messages';
 import { countStoredPhotos, uploadTestPhoto } from '../../../test/photos';
 import { createTestReport } from '../../../test/reports';
 import { setUpTestServer } from '../../../test/server-suite';
-import { signInByEmail } from '../../../test/sessions';
+import { getStatusAfterSignIn, signInByEmail } from '../../../test/sessions';
 import { type AdminClient, signInTestStaff } from '../../../test/staff';
 import { createTestUser } from '../../../test/users';
 import { listReportsAgainst } from '../repositories/reports';
@@ -22,11 +22,6 @@ beforeEach(async () => {
 async function submitAction(email: string, action: string): Promise<{ status: number }> {
   const { headers } = await moderator.submitForm('/member-search', { email });
   return moderator.submitForm(`${headers.get('location')?.replace('/admin', '')}/actions`, { action });
-}
-
-async function getStatusAfterSignIn(email: string): Promise<string> {
-  const session = await signInByEmail(server, email);
-  return (await session.sendRequest('GET', '/me')).body.status;
 }
 
 describe.each([
@@ -92,7 +87,7 @@ describe('an account that the age gate locked', () => {
 
     await submitAction(email, action);
 
-    expect(await getStatusAfterSignIn(email)).toBe(expectedStatus);
+    expect(await getStatusAfterSignIn(server, email)).toBe(expectedStatus);
   });
 });
 
@@ -114,7 +109,7 @@ describe('the address of an account deleted under an open report', () => {
 
     await submitAction(sam.email, action);
 
-    expect(await getStatusAfterSignIn(sam.email)).toBe(expectedStatus);
+    expect(await getStatusAfterSignIn(server, sam.email)).toBe(expectedStatus);
   });
 });
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createTestReport } from '../../../test/reports';
 import { setUpTestServer } from '../../../test/server-suite';
-import { signInByEmail } from '../../../test/sessions';
+import { getStatusAfterSignIn } from '../../../test/sessions';
 import { signInTestStaff } from '../../../test/staff';
 import { createTestUser } from '../../../test/users';
 
@@ -85,8 +85,7 @@ describe('resolving a report', () => {
         await moderator.submitForm(`/reports/${reportId}/resolution`, { state: 'dismissed' });
       }
 
-      const session = await signInByEmail(server, target.email);
-      expect((await session.sendRequest('GET', '/me')).body.status).toBe(expectedStatus);
+      expect(await getStatusAfterSignIn(server, target.email)).toBe(expectedStatus);
     },
   );
 });

@@ -1,15 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
-import { eraseMistakenLock } from './account-erasure';
-import { releaseHeldAddress } from './account-status';
-import { findUserIdByEmail } from './denylist';
 import { setAccountStatus } from '../../../test/account-status';
 import { findTablesContaining } from '../../../test/database-search';
 import { createTestReport } from '../../../test/reports';
 import { setUpTestServer } from '../../../test/server-suite';
-import { signInByEmail } from '../../../test/sessions';
+import { getStatusAfterSignIn, signInByEmail } from '../../../test/sessions';
 import { createTestUser, type TestUser } from '../../../test/users';
 import { runInTransaction } from '../repositories/database';
+import { eraseMistakenLock } from './account-erasure';
+import { releaseHeldAddress } from './account-status';
+import { findUserIdByEmail } from './denylist';
 
 const MINOR_DATE = '2009-01-20';
 const EIGHTEENTH_BIRTHDAY = '2027-01-20T00:00:00Z';
@@ -26,11 +26,6 @@ const eraseLock = (userId: string) => runInTransaction(context.pool, (db) => era
 async function submitDate(user: Pick<TestUser, 'sendRequest'>, dateOfBirth: string, installationId = INSTALLATION_ID) {
   const reply = await user.sendRequest('PUT', '/me/date-of-birth', { dateOfBirth, timeZone: 'UTC', installationId });
   return reply.body.status;
-}
-
-async function getStatusAfterSignIn(email: string) {
-  const session = await signInByEmail(server, email);
-  return (await session.sendRequest('GET', '/me')).body.status;
 }
 
 async function createLockedMinor() {
@@ -56,7 +51,7 @@ describe('after the age gate has locked a minor', () => {
     await minor.sendRequest('DELETE', '/me');
     await (await signInByEmail(server, minor.email)).sendRequest('DELETE', '/me');
 
-    expect(await getStatusAfterSignIn(minor.email)).toBe('underage_locked');
+    expect(await getStatusAfterSignIn(server, minor.email)).toBe('underage_locked');
   });
 
   it.each([
@@ -74,7 +69,7 @@ describe('after the age gate has locked a minor', () => {
     await submitDate(secondAccount, ADULT_DATE);
     await secondAccount.sendRequest('DELETE', '/me');
 
-    expect(await getStatusAfterSignIn(secondAccount.email)).toBe('underage_locked');
+    expect(await getStatusAfterSignIn(server, secondAccount.email)).toBe('underage_locked');
   });
 
   it('an adult who already has an account stays active on that phone', async () => {
@@ -123,7 +118,7 @@ describe('around the 18th birthday', () => {
 
     await server.runCleanupJobs();
 
-    expect(await getStatusAfterSignIn(user.email)).toBe('underage_locked');
+    expect(await getStatusAfterSignIn(server, user.email)).toBe('underage_locked');
   });
 });
 
@@ -135,14 +130,17 @@ describe('a lock after a typing error', () => {
       'after its deletion and a new sign-in',
       (user: TestUser) => user.sendRequest('DELETE', '/me').then(() => signInByEmail(server, user.email)),
     ],
-  ])('is found by address and erased %s, which frees the address and the phone', async (_description, act) => {
-    const user = await createLockedMinor();
-    await act(user);
+  ])(
+    'is found by address and erased %s, which frees the address and the phone',
+    async (_description, changeAccount) => {
+      const user = await createLockedMinor();
+      await changeAccount(user);
 
-    await eraseLock(String(await findUserIdByEmail(context, user.email)));
+      await eraseLock(String(await findUserIdByEmail(context, user.email)));
 
-    expect(await submitDate(await signInByEmail(server, user.email), ADULT_DATE)).toBe('active');
-  });
+      expect(await submitDate(await signInByEmail(server, user.email), ADULT_DATE)).toBe('active');
+    },
+  );
 
   it("cannot be lifted, because the minor's date would stay", async () => {
     const { id } = await createLockedMinor();
@@ -165,7 +163,7 @@ describe("a deleted account's address", () => {
       await setAccountStatus(server, user.id, status);
       await user.sendRequest('DELETE', '/me');
 
-      expect(await getStatusAfterSignIn(user.email)).toBe(status);
+      expect(await getStatusAfterSignIn(server, user.email)).toBe(status);
     },
   );
 
@@ -175,13 +173,13 @@ describe("a deleted account's address", () => {
     await setAccountStatus(server, user.id, 'active');
     await user.sendRequest('DELETE', '/me');
 
-    expect(await getStatusAfterSignIn(user.email)).toBe('active');
+    expect(await getStatusAfterSignIn(server, user.email)).toBe('active');
   });
 
   it('suspends the next account while a report is open', async () => {
     const { email } = await createUserDeletedUnderReport();
 
-    expect(await getStatusAfterSignIn(email)).toBe('suspended');
+    expect(await getStatusAfterSignIn(server, email)).toBe('suspended');
   });
 
   it('reactivates the next account when it is released', async () => {
@@ -190,7 +188,7 @@ describe("a deleted account's address", () => {
 
     await runInTransaction(context.pool, (db) => releaseHeldAddress(context, db, id, ['open_report']));
 
-    expect(await getStatusAfterSignIn(email)).toBe('active');
+    expect(await getStatusAfterSignIn(server, email)).toBe('active');
   });
 
   it('carries a ban of the deleted account to the next one', async () => {
@@ -199,6 +197,6 @@ describe("a deleted account's address", () => {
 
     await setAccountStatus(server, id, 'banned');
 
-    expect(await getStatusAfterSignIn(email)).toBe('banned');
+    expect(await getStatusAfterSignIn(server, email)).toBe('banned');
   });
 });

@@ -2,6 +2,7 @@ import type { Choice } from '@charmade/contract/private-choices';
 import { describe, expect, it } from 'vitest';
 
 import { createConnectedGame, createTestGame, type TestGame, type TestPlayer } from '../../../test/games';
+import { getReplyBody } from '../../../test/http';
 import { listAllMessages } from '../../../test/messages';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser, type TestUser } from '../../../test/users';
@@ -27,18 +28,14 @@ function submitChoice(game: TestGame, user: TestUser, choice: Choice): Promise<v
   return game.performAction(user, { type: 'choose', choice });
 }
 
-async function readBody(user: TestUser, path: string): Promise<unknown> {
-  return (await user.sendRequest('GET', path)).body;
-}
-
 /** All that `viewer` can find out. The heartbeat's reply follows any event that was sent to the socket before. */
 async function observeEverything(game: TestGame, viewer: TestPlayer, partner: TestUser): Promise<unknown> {
   return {
     heartbeat: await viewer.socket.sendEvent('game:heartbeat', { gameId: game.id }),
     events: viewer.socket.listPayloads('game:state'),
-    snapshot: await readBody(viewer, `/games/${game.id}`),
-    account: await readBody(viewer, '/me'),
-    conversations: await readBody(viewer, '/conversations'),
+    snapshot: await getReplyBody(viewer, `/games/${game.id}`),
+    account: await getReplyBody(viewer, '/me'),
+    conversations: await getReplyBody(viewer, '/conversations'),
     busyUserIds: await listBusyUserIds(server.context.pool, [partner.id]),
   };
 }
@@ -90,8 +87,8 @@ describe('privacy', () => {
 
     await submitChoice(game, maya, choice);
 
-    expect(await readBody(maya, '/me')).toMatchObject({ activeGameId: null });
-    expect(await readBody(sam, '/me')).toMatchObject({ activeGameId: game.id });
+    expect(await getReplyBody(maya, '/me')).toMatchObject({ activeGameId: null });
+    expect(await getReplyBody(sam, '/me')).toMatchObject({ activeGameId: game.id });
   });
 });
 
@@ -114,7 +111,7 @@ describe('strangers', () => {
     await submitChoice(game, maya, 'yes');
     await server.advanceClock(30);
 
-    expect(await readBody(maya, '/conversations')).toMatchObject({ items: [] });
+    expect(await getReplyBody(maya, '/conversations')).toMatchObject({ items: [] });
   });
 
   it('get no Match when one says yes and then blocks', async () => {
@@ -148,7 +145,7 @@ describe("a matched pair's conversation", () => {
 
     await server.advanceClock(seconds);
 
-    expect(await readBody(sam, `/conversations/${conversationId}`)).toMatchObject({ state, isConsenting: true });
+    expect(await getReplyBody(sam, `/conversations/${conversationId}`)).toMatchObject({ state, isConsenting: true });
   });
 
   it('is unchanged by an abandoned game', async () => {
@@ -158,7 +155,10 @@ describe("a matched pair's conversation", () => {
     await game.performAction(maya, { type: 'leave' });
     await server.advanceClock(60);
 
-    expect(await readBody(sam, `/conversations/${conversationId}`)).toMatchObject({ state: 'open', lastMessage: null });
+    expect(await getReplyBody(sam, `/conversations/${conversationId}`)).toMatchObject({
+      state: 'open',
+      lastMessage: null,
+    });
   });
 });
 

@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { listCandidateIds, sendTestLike } from '../../../test/discovery';
 import { createTestGame } from '../../../test/games';
 import { sendAcceptedInvite } from '../../../test/hellos';
+import { getReplyBody } from '../../../test/http';
 import { createTestMatch } from '../../../test/matches';
 import { listAllMessages, sendTestMessage } from '../../../test/messages';
 import { fetchPhotoStatus, uploadTestPhoto } from '../../../test/photos';
@@ -27,8 +28,6 @@ interface Surface {
 }
 
 const server = await setUpTestServer();
-
-const getBody = async (user: TestUser, path: string) => (await user.sendRequest('GET', path)).body;
 
 const matchUsers = ({ viewer, otherUser }: Users) => createTestMatch(server, viewer, otherUser);
 
@@ -58,7 +57,7 @@ const SURFACES: Record<string, Surface> = {
   Sparks: {
     async setUp({ viewer, otherUser }) {
       await sendTestLike(otherUser, viewer);
-      return () => getBody(viewer, '/sparks');
+      return () => getReplyBody(viewer, '/sparks');
     },
     expectedBefore: { items: [expect.anything()], totalCount: 1, nextCursor: null },
     expectedAfter: { items: [], totalCount: 0, nextCursor: null },
@@ -74,7 +73,7 @@ const SURFACES: Record<string, Surface> = {
     async setUp({ viewer, otherUser }) {
       await sendTestLike(viewer, otherUser);
       await sendTestLike(otherUser, viewer);
-      return async () => (await getBody(viewer, '/matches/unseen')).items.length;
+      return async () => (await getReplyBody(viewer, '/matches/unseen')).items.length;
     },
     expectedBefore: 1,
     expectedAfter: 0,
@@ -84,7 +83,7 @@ const SURFACES: Record<string, Surface> = {
       const { viewer, otherUser } = users;
       const conversationId = await matchUsers(users);
       await sendTestMessage(server, otherUser, conversationId, { photoId: (await uploadTestPhoto(otherUser)).id });
-      const { photos } = await getBody(viewer, `/profiles/${otherUser.id}`);
+      const { photos } = await getReplyBody(viewer, `/profiles/${otherUser.id}`);
       const [message] = await listAllMessages(viewer, conversationId);
       return () => Promise.all([photos[0].url, photos[0].thumbnailUrl, message?.photo?.url].map(fetchPhotoStatus));
     },
@@ -96,9 +95,9 @@ const SURFACES: Record<string, Surface> = {
       const conversationId = await matchUsers(users);
       await sendTestMessage(server, users.otherUser, conversationId, 'Hi');
       return async () => ({
-        listedName: (await getBody(users.viewer, '/conversations')).items[0]?.partner.displayName,
-        body: (await getBody(users.viewer, `/conversations/${conversationId}/messages`)).items?.[0]?.body,
-        ...(await getBody(users.viewer, '/conversations/unread-count')),
+        listedName: (await getReplyBody(users.viewer, '/conversations')).items[0]?.partner.displayName,
+        body: (await getReplyBody(users.viewer, `/conversations/${conversationId}/messages`)).items?.[0]?.body,
+        ...(await getReplyBody(users.viewer, '/conversations/unread-count')),
       });
     },
     expectedBefore: { listedName: 'Sam', body: 'Hi', unreadCount: 1 },
@@ -112,7 +111,7 @@ const SURFACES: Record<string, Surface> = {
       const message = { conversationId, kind: 'text', body: 'Hi' };
       return async () => ({
         canSend: (await socket.sendEvent('message:send', { ...message, id: randomUUID() })).ok,
-        state: (await getBody(users.viewer, `/conversations/${conversationId}`)).state,
+        state: (await getReplyBody(users.viewer, `/conversations/${conversationId}`)).state,
         isNotified: socket.listPayloads('conversation:changed').length > 0,
       });
     },
@@ -126,7 +125,7 @@ const SURFACES: Record<string, Surface> = {
       await users.otherUser.sendRequest('POST', '/invites', { kind: 'game', conversationId: await matchUsers(users) });
       return async () => ({
         state: socket.listPayloads('invite:state').at(-1)?.state,
-        isNamed: (await getBody(users.viewer, '/invites')).items[0]?.partner.displayName === 'Sam',
+        isNamed: (await getReplyBody(users.viewer, '/invites')).items[0]?.partner.displayName === 'Sam',
       });
     },
     expectedBefore: { state: 'pending', isNamed: true },
@@ -139,7 +138,7 @@ const SURFACES: Record<string, Surface> = {
       const { helloId } = await sendAcceptedInvite(users.otherUser, users.viewer, request);
       return async () => ({
         state: socket.listPayloads('hello:state').at(-1)?.state,
-        isNamed: (await getBody(users.viewer, `/hellos/${helloId}`)).partner?.displayName === 'Sam',
+        isNamed: (await getReplyBody(users.viewer, `/hellos/${helloId}`)).partner?.displayName === 'Sam',
       });
     },
     expectedBefore: { state: 'active', isNamed: true },
@@ -153,7 +152,7 @@ const SURFACES: Record<string, Surface> = {
       await game.playUntil('acting');
       return async () => ({
         phase: socket.listPayloads('game:state').at(-1)?.phase,
-        isNamed: (await getBody(users.viewer, `/games/${game.id}`)).partner.displayName === 'Sam',
+        isNamed: (await getReplyBody(users.viewer, `/games/${game.id}`)).partner.displayName === 'Sam',
       });
     },
     expectedBefore: { phase: 'acting', isNamed: true },
