@@ -1,13 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { MEMBER_ACCOUNT, renderApp } from './render-app';
 import { FakeTransport } from '../fakes/fake-transport';
+import { pressButton } from './press-button';
+import { MEMBER_ACCOUNT, renderApp } from './render-app';
 
 const NEW_ACCOUNT = { ...MEMBER_ACCOUNT, dateOfBirth: null, profile: null, preferences: null };
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function requestCode(transport: FakeTransport): Promise<void> {
   renderApp('/', { account: null, transport });

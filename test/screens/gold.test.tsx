@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeTransport } from '../fakes/fake-transport';
+import { pressButton } from './press-button';
 import { MEMBER_ACCOUNT, renderApp } from './render-app';
 
 const RECEIPT = { store: 'app_store', signedTransaction: 'signed' };
@@ -16,10 +17,6 @@ function renderPaywall(billingOverrides) {
   };
   renderApp('/gold', { transport, billing });
   return transport;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, busy: false }));
 }
 
 it('says that purchases are not available without billing', async () => {

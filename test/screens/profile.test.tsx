@@ -1,11 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { MEMBER_ACCOUNT, renderApp } from './render-app';
 import { FakeTransport } from '../fakes/fake-transport';
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from './press-button';
+import { MEMBER_ACCOUNT, renderApp } from './render-app';
 
 describe('Profile setup', () => {
   const account = { ...MEMBER_ACCOUNT, profile: null, preferences: null };

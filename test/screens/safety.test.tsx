@@ -1,30 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp } from './render-app';
+import { OPEN_CONVERSATION } from '../chat-fixtures';
 import { FakeTransport } from '../fakes/fake-transport';
+import { pressButton } from './press-button';
+import { renderApp } from './render-app';
 
-const PARTNER_ID = '00000000-0000-4000-8000-000000000010';
-const CONVERSATION_ID = '00000000-0000-4000-8000-000000000011';
+const PARTNER_ID = OPEN_CONVERSATION.partner.id;
+const CONVERSATION_ID = OPEN_CONVERSATION.id;
 const CONVERSATION_PATH = `/conversations/${CONVERSATION_ID}`;
 const TIME = '2026-06-15T12:00:00.000Z';
 const EMPTY_PAGE = { items: [], nextCursor: null };
 const NOTE = 'She asked for money';
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openSafetyMenu() {
   const transport = new FakeTransport().setReply(`GET ${CONVERSATION_PATH}/messages`, EMPTY_PAGE);
-  transport.setReply(`GET ${CONVERSATION_PATH}`, {
-    id: CONVERSATION_ID,
-    state: 'open',
-    partner: { id: PARTNER_ID, displayName: 'Maya', thumbnailUrl: null },
-    isConsenting: true,
-    unreadCount: 0,
-    lastMessage: null,
-    lastMessageAt: TIME,
-  });
+  transport.setReply(`GET ${CONVERSATION_PATH}`, OPEN_CONVERSATION);
   const { queryClient } = renderApp(CONVERSATION_PATH, { transport });
   await pressButton('Safety options');
   return { transport, queryClient };
