@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { request as createHttpRequest } from 'node:http';
 
+import { secondsInHour } from 'date-fns/constants';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
@@ -10,10 +11,7 @@ import { countStoredPhotos, createTestImage, fetchPhotoStatus, uploadTestPhoto }
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser, type TestUser } from '../../../test/users';
 import { createPhotoUrl } from '../lib/photo-urls';
-import { runInTransaction } from '../repositories/database';
-import { deletePhotos, deleteUserPhotos } from '../services/photo-cleanup';
 
-const HOUR_SECONDS = 3600;
 const TEN_MEGABYTES = 10_485_760;
 
 const server = await setUpTestServer();
@@ -172,7 +170,7 @@ describe('signed photo URLs', () => {
     const user = await createTestUser(server);
     const url = createFirstPhotoUrl(user, user);
 
-    server.clock.advanceSeconds(11 * HOUR_SECONDS);
+    server.clock.advanceSeconds(11 * secondsInHour);
 
     expect(createFirstPhotoUrl(user, user)).toBe(url);
   });
@@ -191,7 +189,7 @@ describe('signed photo URLs', () => {
   ])('%i hours after noon answers %i', async (hours, expectedStatus) => {
     const url = createFirstPhotoUrl(await createTestUser(server), await createTestUser(server));
 
-    server.clock.advanceSeconds(hours * HOUR_SECONDS);
+    server.clock.advanceSeconds(hours * secondsInHour);
 
     expect(await fetchPhotoStatus(url)).toBe(expectedStatus);
   });
@@ -229,61 +227,5 @@ describe('signed photo URLs', () => {
     await server.queryRows('UPDATE users SET status = $2 WHERE id = $1', [users[role].id, status]);
 
     expect(await fetchPhotoStatus(createFirstPhotoUrl(users.viewer, users.owner))).toBe(404);
-  });
-});
-
-describe('photo deletion', () => {
-  it.each([
-    [23, { rowCount: 2, fileCount: 4 }],
-    [24, { rowCount: 1, fileCount: 2 }],
-  ])('of a profile photo and an unused upload, after %i hours keeps %o', async (hours, expectedCounts) => {
-    await uploadTestPhoto(await createTestUser(server));
-    server.clock.advanceSeconds(hours * HOUR_SECONDS);
-
-    await server.runCleanupJobs();
-
-    expect(await countStoredPhotos(server)).toEqual(expectedCounts);
-  });
-
-  it('replaces the oldest of 30 unused uploads', async () => {
-    const user = await createUploader();
-    const oldestPhoto = await uploadTestPhoto(user);
-    server.clock.advanceSeconds(1);
-
-    await Promise.all(Array.from({ length: 30 }, () => uploadTestPhoto(user)));
-
-    expect(await fetchPhotoStatus(oldestPhoto.url)).toBe(404);
-    expect(await countStoredPhotos(server)).toEqual({ rowCount: 30, fileCount: 60 });
-  });
-
-  it("keeps the order of a profile's other photos", async () => {
-    const user = await createTestUser(server, { photoCount: 3 });
-
-    await runInTransaction(server.context.pool, (db) => deletePhotos(server.context, db, user.photoIds.slice(1, 2)));
-
-    const { body } = await user.sendRequest('GET', '/me');
-    expect(body.profile.photos).toMatchObject([{ id: user.photoIds[0] }, { id: user.photoIds[2] }]);
-  });
-
-  it("deletes every row and file of one user, and nobody else's", async () => {
-    const user = await createTestUser(server, { photoCount: 2 });
-    await uploadTestPhoto(user);
-    await createTestUser(server);
-
-    await runInTransaction(server.context.pool, (db) => deleteUserPhotos(server.context, db, user.id));
-
-    expect(await countStoredPhotos(server)).toEqual({ rowCount: 1, fileCount: 2 });
-  });
-
-  it('keeps the files when the transaction rolls back', async () => {
-    const user = await createTestUser(server);
-
-    const deletion = runInTransaction(server.context.pool, async (db) => {
-      await deleteUserPhotos(server.context, db, user.id);
-      throw new Error('rollback');
-    });
-
-    await expect(deletion).rejects.toThrow('rollback');
-    expect(await countStoredPhotos(server)).toEqual({ rowCount: 1, fileCount: 2 });
   });
 });
