@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './fixtures';
 import { createTestGame } from '../test/games';
 import { createMatchedPair } from '../test/matches';
 import { createTestUser } from '../test/users';
+import { expect, test } from './fixtures';
 
 // Includes hidden elements, so it also finds an ad in a tab under the current screen.
 function getAds(page: Page) {
@@ -12,9 +12,9 @@ function getAds(page: Page) {
 
 test('buying Gold from Sparks reveals the names', async ({ server, openApp }) => {
   const member = await createTestUser(server);
-  const admirer = await createTestUser(server, { displayName: 'Noor' });
-  await admirer.sendRequest('PUT', `/likes/${member.id}`, { kind: 'like' });
-  await admirer.sendRequest('PATCH', '/me/availability', { isPaused: true });
+  const likeSender = await createTestUser(server, { displayName: 'Noor' });
+  await likeSender.sendRequest('PUT', `/likes/${member.id}`, { kind: 'like' });
+  await likeSender.sendRequest('PATCH', '/me/availability', { isPaused: true });
   const page = await openApp(member);
   await page.getByRole('tab', { name: /^Sparks/ }).click();
   await page.getByRole('button', { name: 'See names with Gold' }).click();

@@ -218,17 +218,18 @@ describe('refusals', () => {
     expect(reply).toEqual({ ok: false, code: 'invalid_input', message });
   });
 
-  it('limits a player to five guesses a second', async () => {
+  it.each([
+    [0, { ok: false, code: 'rate_limited', message: 'You can send up to 5 guesses a second.' }],
+    [1, { ok: true }],
+  ])('answers a sixth guess, %i s after five others, with %j', async (elapsedSeconds, expectedReply) => {
     const { game, sam } = await createConnectedGame(server);
     await game.playUntil('acting');
     const payload = { gameId: game.id, roundNumber: 1, text: 'Boat' };
 
-    const replies = await Promise.all(Array.from({ length: 6 }, () => sam.socket.sendEvent('game:guess', payload)));
-    await server.advanceClock(1);
+    await Promise.all(Array.from({ length: 5 }, () => sam.socket.sendEvent('game:guess', payload)));
+    expect((await game.getSnapshot(sam)).recentGuesses).toHaveLength(5);
+    await server.advanceClock(elapsedSeconds);
 
-    expect(replies.filter(({ ok }) => !ok)).toEqual([
-      { ok: false, code: 'rate_limited', message: 'You can send up to 5 guesses a second.' },
-    ]);
-    expect(await sam.socket.sendEvent('game:guess', payload)).toEqual({ ok: true });
+    expect(await sam.socket.sendEvent('game:guess', payload)).toEqual(expectedReply);
   });
 });

@@ -4,8 +4,11 @@ import { allClues, cluesById } from './clues';
 
 const texts = allClues.map(({ text }) => text);
 
-it('holds at least 400 clues, Titanic among them', () => {
+it('holds at least 400 clues', () => {
   expect(texts.length).toBeGreaterThanOrEqual(400);
+});
+
+it('holds Titanic', () => {
   expect(texts).toContain('Titanic');
 });
 
