@@ -5,13 +5,6 @@ import path from 'node:path';
 
 import fastifyCors from '@fastify/cors';
 
-import { systemClock } from '../server/src/adapters/clock';
-import { createSmtpMailer } from '../server/src/adapters/mailer';
-import { createDirectoryPhotoStore } from '../server/src/adapters/photo-store';
-import { buildServer } from '../server/src/build-server';
-import { startJobs } from '../server/src/jobs/scheduler';
-import { type Config, parseConfig } from '../server/src/lib/config';
-import { startServer } from '../server/src/start-server';
 import { createRushJob } from './bots/rush';
 import { startBots } from './bots/start-bots';
 import { createDatabase, getDatabaseUrl } from './databases';
@@ -19,6 +12,13 @@ import { REPOSITORY_ROOT } from './expo-cli';
 import { seedDatabase } from './seed/seed-database';
 import { startSmtpInbox } from './smtp-inbox';
 import { createTestStore, registerTestStoreRoute } from './test-store';
+import { systemClock } from '../server/src/adapters/clock';
+import { createSmtpMailer } from '../server/src/adapters/mailer';
+import { createDirectoryPhotoStore } from '../server/src/adapters/photo-store';
+import { buildServer } from '../server/src/build-server';
+import { startJobs } from '../server/src/jobs/scheduler';
+import { type Config, parseConfig } from '../server/src/lib/config';
+import { startServer } from '../server/src/start-server';
 
 const DEV_DATABASE_NAME = 'charmade_dev';
 const DATA_DIRECTORY = path.join(REPOSITORY_ROOT, '.data');

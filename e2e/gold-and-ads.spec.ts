@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { expect, test } from './fixtures';
 import { createTestGame } from '../test/games';
 import { createMatchedPair } from '../test/matches';
 import { createTestUser } from '../test/users';
-import { expect, test } from './fixtures';
 
 // Includes hidden elements, so it also finds an ad in a tab under the current screen.
 function getAds(page: Page) {

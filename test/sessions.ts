@@ -1,8 +1,8 @@
 import type { SessionTokens } from '@charmade/contract/sessions';
 
-import { createSession } from '../server/src/services/sessions';
 import { getReplyBody, sendRequest, type HttpMethod, type HttpReply } from './http';
 import type { TestServer } from './server';
+import { createSession } from '../server/src/services/sessions';
 
 type ServerWithInbox = Pick<TestServer, 'url' | 'inbox'>;
 

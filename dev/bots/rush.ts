@@ -2,12 +2,12 @@ import { addHours, min as findEarliestDate, startOfHour } from 'date-fns';
 
 import { saveCheckIn } from '@/repositories/rush';
 
+import type { Bot } from './bot';
 import type { Job } from '../../server/src/jobs/scheduler';
 import { DEFAULT_DATE_SECONDS } from '../../server/src/lib/rush-sessions';
 import { findRushPartnerId, listQueuedUsers } from '../../server/src/repositories/rush-dates';
 import { insertRushSession, listRushSessionsEndingAfter } from '../../server/src/repositories/rush-sessions';
 import type { ServiceContext } from '../../server/src/services/context';
-import type { Bot } from './bot';
 
 const POLL_INTERVAL_MS = 3_000;
 const SESSION_HOURS = 4;

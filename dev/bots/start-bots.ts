@@ -3,10 +3,10 @@ import { setMaxListeners } from 'node:events';
 import { submitInviteAction } from '@/repositories/invites';
 import { listSparks, sendSparkAnswer } from '@/repositories/sparks';
 
-import type { SeededUser } from '../seed/seed-database';
 import { type Bot, type BotOptions, createBot } from './bot';
 import { playGames } from './games';
 import { answerMessages } from './replies';
+import type { SeededUser } from '../seed/seed-database';
 
 function returnLikes(bot: Bot): void {
   async function likeAllSparks(): Promise<void> {

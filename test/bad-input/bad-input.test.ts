@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { clientEvents } from '@charmade/contract/events';
 import { describe, expect, it } from 'vitest';
 
-import { encodeCursor } from '../../server/src/lib/cursors';
+import { listEndpoints } from './endpoints';
+import { listMutations, sampleInputs } from './schema-inputs';
 import { TEST_CITIES } from '../cities';
 import { createTestGame } from '../games';
 import { startStrangerHello } from '../hellos';
@@ -12,8 +13,7 @@ import { sendTestMessage } from '../messages';
 import { setUpTestServer } from '../server-suite';
 import { signInTestStaff } from '../staff';
 import { createTestUser } from '../users';
-import { listEndpoints } from './endpoints';
-import { listMutations, sampleInputs } from './schema-inputs';
+import { encodeCursor } from '../../server/src/lib/cursors';
 
 const DEEPLY_NESTED = JSON.parse(`${'{"a":'.repeat(1000)}0${'}'.repeat(1000)}`);
 const WRONG_TYPES = [undefined, null, true, 0.5, '', [], DEEPLY_NESTED];

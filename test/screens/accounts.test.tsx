@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { FakeTransport } from '../fakes/fake-transport';
 import { pressButton } from './press-button';
 import { MEMBER_ACCOUNT, renderApp } from './render-app';
+import { FakeTransport } from '../fakes/fake-transport';
 
 const NEW_ACCOUNT = { ...MEMBER_ACCOUNT, dateOfBirth: null, profile: null, preferences: null };
 

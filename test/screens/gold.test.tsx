@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { FakeTransport } from '../fakes/fake-transport';
 import { pressButton } from './press-button';
 import { MEMBER_ACCOUNT, renderApp } from './render-app';
+import { FakeTransport } from '../fakes/fake-transport';
 
 const RECEIPT = { store: 'app_store', signedTransaction: 'signed' };
 const GOLD_UNTIL = '2099-07-15T12:00:00.000Z';

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { FakeTransport } from '../fakes/fake-transport';
 import { pressButton } from './press-button';
 import { MEMBER_ACCOUNT, renderApp } from './render-app';
+import { FakeTransport } from '../fakes/fake-transport';
 
 describe('Profile setup', () => {
   const account = { ...MEMBER_ACCOUNT, profile: null, preferences: null };

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { OPEN_CONVERSATION } from '../chat-fixtures';
-import { FakeTransport } from '../fakes/fake-transport';
 import { pressButton } from './press-button';
 import { renderApp } from './render-app';
+import { OPEN_CONVERSATION } from '../chat-fixtures';
+import { FakeTransport } from '../fakes/fake-transport';
 
 const PARTNER_ID = OPEN_CONVERSATION.partner.id;
 const CONVERSATION_ID = OPEN_CONVERSATION.id;

@@ -2,6 +2,10 @@ import { idParamsSchema } from '@charmade/contract/primitives';
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns';
 
+import { createErrorPageHandler } from './error-pages';
+import { SCHEDULER_ACCESS } from './guard';
+import { HOME_PAGES, redirectWithNotice, renderPage } from './pages';
+import { FORM_OPTIONS, parseRushForm, rushFormSchema, toRushForm } from './rush-form';
 import { DEFAULT_DATE_SECONDS, getRushSessionState } from '../lib/rush-sessions';
 import type { RoutePlugin } from '../routes/route-plugin';
 import {
@@ -11,10 +15,6 @@ import {
   getEditableRushSession,
   listRushSchedule,
 } from '../services/rush-schedule';
-import { createErrorPageHandler } from './error-pages';
-import { SCHEDULER_ACCESS } from './guard';
-import { HOME_PAGES, redirectWithNotice, renderPage } from './pages';
-import { FORM_OPTIONS, parseRushForm, rushFormSchema, toRushForm } from './rush-form';
 
 const SCHEDULE_PAGE = HOME_PAGES.scheduler;
 const NEW_SESSION_TITLE = 'New session';

@@ -3,7 +3,6 @@ import { deepStrictEqual, ok } from 'node:assert';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import type { ValueOf } from '../../../test/arbitraries';
 import { ApiError } from './api-error';
 import type { GameAction, GameCommand } from './game-commands';
 import { transitionGame } from './game-machine';
@@ -11,6 +10,7 @@ import type { GameTime } from './game-phases';
 import { createGameState, type GameState, getActorIndex, getCurrentRound, getStage } from './game-state';
 import { buildGameView } from './game-views';
 import { getOtherIndex, PAIR_INDEXES, type PairIndex } from './pairs';
+import type { ValueOf } from '../../../test/arbitraries';
 
 const RUNS_PER_PROPERTY = 400;
 

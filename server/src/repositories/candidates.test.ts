@@ -4,12 +4,12 @@ import { genderSchema } from '@charmade/contract/profiles';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
+import { listCandidateRows } from './candidates';
+import { insertCities } from './cities';
 import type { ValueOf } from '../../../test/arbitraries';
 import { TEST_CITIES } from '../../../test/cities';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser } from '../../../test/users';
-import { listCandidateRows } from './candidates';
-import { insertCities } from './cities';
 
 const TODAY = '2026-06-15';
 const PAGE_SIZE = 2;

@@ -1,8 +1,8 @@
 import type { City } from '@charmade/contract/cities';
 
+import { executeStatement, queryExists, queryRows, type Queryable, type Transaction } from './database';
 import type { GazetteerCity } from '../adapters/gazetteer';
 import { type CitySearchTerm, toSearchArea, toSearchName } from '../lib/city-search';
-import { executeStatement, queryExists, queryRows, type Queryable, type Transaction } from './database';
 
 /** Returns false when the version is recorded already. It waits for a concurrent transaction that is recording it. */
 export async function insertCityImport(db: Transaction, gazetteerVersion: number): Promise<boolean> {

@@ -1,6 +1,6 @@
-import type { ProfileEvidence } from '../lib/evidence';
 import { executeStatement, queryExists, queryOptionalRow, queryRows, type Queryable } from './database';
 import type { UserRow } from './users';
+import type { ProfileEvidence } from '../lib/evidence';
 
 export interface ModeratedUserRow extends UserRow {
   createdAt: Date;

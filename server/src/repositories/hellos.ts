@@ -1,6 +1,3 @@
-import type { Hello } from '../lib/hellos';
-import type { PairScope } from '../lib/pair-scope';
-import type { Pair } from '../lib/pairs';
 import {
   executeStatement,
   type Queryable,
@@ -10,6 +7,9 @@ import {
   type Transaction,
 } from './database';
 import { buildUserSummaryColumn, type UserSummaryRow } from './user-summaries';
+import type { Hello } from '../lib/hellos';
+import type { PairScope } from '../lib/pair-scope';
+import type { Pair } from '../lib/pairs';
 
 export interface HelloRow extends Hello {
   users: Pair<UserSummaryRow>;

@@ -1,9 +1,6 @@
 import type { GameOrigin } from '@charmade/contract/games';
 import type { Invite } from '@charmade/contract/invites';
 
-import type { ClosedInviteState } from '../lib/invites';
-import type { PairScope } from '../lib/pair-scope';
-import type { Pair } from '../lib/pairs';
 import {
   executeStatement,
   type Queryable,
@@ -13,6 +10,9 @@ import {
   type Transaction,
 } from './database';
 import { buildUserSummaryColumn, type UserSummaryRow } from './user-summaries';
+import type { ClosedInviteState } from '../lib/invites';
+import type { PairScope } from '../lib/pair-scope';
+import type { Pair } from '../lib/pairs';
 
 export interface NewInvite extends Pick<Invite, 'kind' | 'conversationId' | 'helloId'> {
   senderId: string;

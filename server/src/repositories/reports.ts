@@ -1,7 +1,7 @@
 import type { ReportReason } from '@charmade/contract/reports';
 
-import type { Evidence } from '../lib/evidence';
 import { executeStatement, queryExists, queryOneRow, queryOptionalRow, queryRows, type Queryable } from './database';
+import type { Evidence } from '../lib/evidence';
 
 export type ResolvedState = 'actioned' | 'dismissed';
 export type ReportState = 'open' | ResolvedState;

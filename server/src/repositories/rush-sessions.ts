@@ -1,6 +1,5 @@
 import type { RushSession } from '@charmade/contract/rush';
 
-import type { RushTimes } from '../lib/rush-sessions';
 import {
   executeStatement,
   type Queryable,
@@ -9,6 +8,7 @@ import {
   queryRows,
   type Transaction,
 } from './database';
+import type { RushTimes } from '../lib/rush-sessions';
 
 export interface RushSessionRow extends RushTimes {
   id: string;

@@ -1,5 +1,8 @@
 import type { BlockedStatus } from '@charmade/contract/errors';
 
+import type { ServiceContext } from './context';
+import { hashEmail } from './denylist';
+import { endSharedActivity } from './shared-activity';
 import { createUserNotFoundError } from '../lib/access';
 import { ApiError } from '../lib/api-error';
 import type { Transaction } from '../repositories/database';
@@ -11,9 +14,6 @@ import {
   updateDenylistStatus,
 } from '../repositories/denylist';
 import { lockUser, updateUserStatus, type UserRow } from '../repositories/users';
-import type { ServiceContext } from './context';
-import { hashEmail } from './denylist';
-import { endSharedActivity } from './shared-activity';
 
 type ModeratedStatus = 'active' | BlockedStatus;
 

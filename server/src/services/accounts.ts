@@ -1,9 +1,9 @@
 import type { Account } from '@charmade/contract/accounts';
 
+import type { ServiceContext } from './context';
 import { formatGoldUntil } from '../lib/gold';
 import { toPhoto } from '../lib/photo-urls';
 import { getAccountRow } from '../repositories/accounts';
-import type { ServiceContext } from './context';
 
 export async function getAccount(context: ServiceContext, userId: string): Promise<Account> {
   const { profile, goldUntil, ...account } = await getAccountRow(context.pool, userId);

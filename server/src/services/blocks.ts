@@ -3,6 +3,8 @@ import type { Page } from '@charmade/contract/pages';
 import { idSchema, timestampSchema } from '@charmade/contract/primitives';
 import { z } from 'zod';
 
+import type { ServiceContext } from './context';
+import { endSharedActivity } from './shared-activity';
 import { createUserNotFoundError } from '../lib/access';
 import { ApiError } from '../lib/api-error';
 import { createPage, decodeCursor } from '../lib/cursors';
@@ -10,8 +12,6 @@ import { deleteBlock, insertUnmatch, listBlockRows, upsertBlock } from '../repos
 import { lockConversationAccess } from '../repositories/conversations';
 import { runInTransaction } from '../repositories/database';
 import { lockUsers } from '../repositories/users';
-import type { ServiceContext } from './context';
-import { endSharedActivity } from './shared-activity';
 
 const PAGE_SIZE = 50;
 const HIDDEN_USER_NAME = 'Hidden member';

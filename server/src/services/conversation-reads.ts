@@ -3,6 +3,9 @@ import type { Page } from '@charmade/contract/pages';
 import { idSchema, timestampSchema } from '@charmade/contract/primitives';
 import { z } from 'zod';
 
+import type { ServiceContext } from './context';
+import { toMessage } from './message-pages';
+import { toUserSummary } from './user-summaries';
 import { assertConversationMember } from '../lib/conversation-access';
 import { createPage, decodeCursor } from '../lib/cursors';
 import {
@@ -13,9 +16,6 @@ import {
   sumUnreadCounts,
   updateReadPosition,
 } from '../repositories/conversations';
-import type { ServiceContext } from './context';
-import { toMessage } from './message-pages';
-import { toUserSummary } from './user-summaries';
 
 const PAGE_SIZE = 20;
 

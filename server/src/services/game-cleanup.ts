@@ -1,8 +1,8 @@
 import { subDays } from 'date-fns';
 
+import type { ServiceContext } from './context';
 import { deleteGamesBefore } from '../repositories/games';
 import { deleteRushSessionsEndedBefore } from '../repositories/rush-sessions';
-import type { ServiceContext } from './context';
 
 // An ended game is kept only so that it can be reported.
 const RETENTION_DAYS = 14;

@@ -2,13 +2,13 @@ import type { NewHelloMessage } from '@charmade/contract/hellos';
 import type { Message } from '@charmade/contract/messages';
 import type { Page } from '@charmade/contract/pages';
 
+import type { ServiceContext } from './context';
+import { createMessagePage, decodeMessageCursor, toMessage } from './message-pages';
+import { createMessageIdInUseError } from './messages';
 import { assertHelloActive, assertHelloParticipant, getParticipantIndex } from '../lib/hellos';
 import { runInTransaction } from '../repositories/database';
 import { findSentHelloMessage, insertHelloMessage, listHelloMessageRows } from '../repositories/hello-messages';
 import { findHelloRow, lockHelloRow } from '../repositories/hellos';
-import type { ServiceContext } from './context';
-import { createMessagePage, decodeMessageCursor, toMessage } from './message-pages';
-import { createMessageIdInUseError } from './messages';
 
 const PAGE_SIZE = 100;
 

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import { expireInvites } from './invite-expiry';
 import { createPendingInvite, listInviteStates, sendGameInvite } from '../../../test/invites';
 import { listAllMessages, pauseTestConversation } from '../../../test/messages';
 import { setUpTestServer } from '../../../test/server-suite';
-import { expireInvites } from './invite-expiry';
 
 const server = await setUpTestServer();
 

@@ -1,6 +1,10 @@
 import type { Match, MatchSource } from '@charmade/contract/matches';
 import type { Page } from '@charmade/contract/pages';
 
+import type { ServiceContext } from './context';
+import { createConversation, endConversations } from './conversations';
+import { sendNotification } from './notifications';
+import { toUserSummary } from './user-summaries';
 import { ApiError } from '../lib/api-error';
 import type { PairScope } from '../lib/pair-scope';
 import type { Transaction } from '../repositories/database';
@@ -16,10 +20,6 @@ import {
   type MatchIds,
   type MatchRow,
 } from '../repositories/matches';
-import type { ServiceContext } from './context';
-import { createConversation, endConversations } from './conversations';
-import { sendNotification } from './notifications';
-import { toUserSummary } from './user-summaries';
 
 const MAX_LISTED_UNSEEN_MATCHES = 20;
 

@@ -2,10 +2,10 @@ import type { Message } from '@charmade/contract/messages';
 import type { Page } from '@charmade/contract/pages';
 import { z } from 'zod';
 
+import type { ServiceContext } from './context';
 import { createPage, decodeCursor } from '../lib/cursors';
 import { toPhoto } from '../lib/photo-urls';
 import type { MessageRow } from '../repositories/messages';
-import type { ServiceContext } from './context';
 
 const sortKeySchema = z.int32().min(1);
 

@@ -1,6 +1,10 @@
 import type { Message, NewMessage } from '@charmade/contract/messages';
 import type { Page } from '@charmade/contract/pages';
 
+import type { ServiceContext } from './context';
+import { createMessagePage, decodeMessageCursor, toMessage } from './message-pages';
+import { sendNotification } from './notifications';
+import { claimPhotos } from './photos';
 import { ApiError } from '../lib/api-error';
 import { assertConversationOpen, assertConversationReadable } from '../lib/conversation-access';
 import { findConversationAccess } from '../repositories/conversations';
@@ -12,10 +16,6 @@ import {
   listMessageRows,
   type MessageRow,
 } from '../repositories/messages';
-import type { ServiceContext } from './context';
-import { createMessagePage, decodeMessageCursor, toMessage } from './message-pages';
-import { sendNotification } from './notifications';
-import { claimPhotos } from './photos';
 
 const PAGE_SIZE = 30;
 

@@ -1,5 +1,10 @@
 import type { PhotoSize } from '@charmade/contract/photos';
 
+import { eraseMistakenLock } from './account-erasure';
+import { changeAccountStatus, releaseHeldAddress } from './account-status';
+import type { ServiceContext } from './context';
+import { deletePhotos } from './photo-cleanup';
+import { logStaffAction } from './staff-actions';
 import { createUserNotFoundError } from '../lib/access';
 import { ApiError } from '../lib/api-error';
 import { type AccountAction, listAccountActions, SANCTION_STATUSES } from '../lib/moderation';
@@ -11,11 +16,6 @@ import { isPhotoOpenToModerators } from '../repositories/evidence';
 import { type DetailedReportRow, listReportsAgainst, markReportsActioned } from '../repositories/reports';
 import { listStaffActions, type StaffActionRow } from '../repositories/staff-actions';
 import { lockUsers } from '../repositories/users';
-import { eraseMistakenLock } from './account-erasure';
-import { changeAccountStatus, releaseHeldAddress } from './account-status';
-import type { ServiceContext } from './context';
-import { deletePhotos } from './photo-cleanup';
-import { logStaffAction } from './staff-actions';
 
 interface ModeratedUser extends ModeratedUserRow {
   isDenylisted: boolean;

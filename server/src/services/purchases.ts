@@ -1,5 +1,6 @@
 import { goldProductIdSchema, type PurchaseResult, type Receipt } from '@charmade/contract/purchases';
 
+import type { ServiceContext } from './context';
 import { verifyAppStoreReceipt } from '../adapters/app-store-receipts';
 import { verifyGooglePlayReceipt } from '../adapters/google-play-receipts';
 import type { VerifiedReceipt } from '../adapters/verified-receipt';
@@ -8,7 +9,6 @@ import { applyReceiptState, formatGoldUntil } from '../lib/gold';
 import { runInTransaction } from '../repositories/database';
 import { getGoldGrant, saveGoldGrant } from '../repositories/purchases';
 import { lockUsers } from '../repositories/users';
-import type { ServiceContext } from './context';
 
 async function verifyReceipt({ config, logger }: ServiceContext, receipt: Receipt): Promise<VerifiedReceipt> {
   try {

@@ -1,3 +1,6 @@
+import type { ServiceContext } from './context';
+import { resolveApiError } from './errors';
+import { createGame } from './game-creation';
 import type { Pair } from '../lib/pairs';
 import { mayBeCompatible, type QueuedUser } from '../lib/rush-queue';
 import { getPairingEndTime, getRushSessionState } from '../lib/rush-sessions';
@@ -10,9 +13,6 @@ import {
   updateAnnouncedState,
 } from '../repositories/rush-sessions';
 import { lockUsers } from '../repositories/users';
-import type { ServiceContext } from './context';
-import { resolveApiError } from './errors';
-import { createGame } from './game-creation';
 
 // A partner is usually near the front, so a search sends the candidates to the database in batches.
 const CANDIDATE_BATCH_SIZE = 50;

@@ -1,5 +1,7 @@
 import { isSameMinute, subDays } from 'date-fns';
 
+import type { ServiceContext } from './context';
+import { logStaffAction } from './staff-actions';
 import { ApiError } from '../lib/api-error';
 import { assertValidRushTimes, getRushSessionState, type RushTimes } from '../lib/rush-sessions';
 import type { Staff, StaffAction } from '../lib/staff';
@@ -12,8 +14,6 @@ import {
   type RushSessionRow,
   updateRushSession,
 } from '../repositories/rush-sessions';
-import type { ServiceContext } from './context';
-import { logStaffAction } from './staff-actions';
 
 const HISTORY_DAYS = 7;
 

@@ -1,6 +1,10 @@
 import type { RushLobby, RushSession } from '@charmade/contract/rush';
 import { subMinutes } from 'date-fns';
 
+import type { ServiceContext } from './context';
+import { getPlayerIds } from './game-effects';
+import { getRushSession } from './rush-schedule';
+import { lockActiveUser } from './user-lock';
 import { ApiError } from '../lib/api-error';
 import { getPairIndex } from '../lib/pairs';
 import { getQueueReturn } from '../lib/rush-queue';
@@ -11,10 +15,6 @@ import { findGame } from '../repositories/games';
 import { getCheckInStatus, markCheckInLeft, upsertCheckIn } from '../repositories/rush-check-ins';
 import { listLobbySessions, type LobbySessionRow, type RushSessionRow } from '../repositories/rush-sessions';
 import { lockUsers } from '../repositories/users';
-import type { ServiceContext } from './context';
-import { getPlayerIds } from './game-effects';
-import { getRushSession } from './rush-schedule';
-import { lockActiveUser } from './user-lock';
 
 const MAX_LOBBY_SESSIONS = 10;
 const CLOSED_SESSION_VISIBLE_MINUTES = 15;

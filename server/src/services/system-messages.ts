@@ -1,9 +1,9 @@
 import type { SystemEvent } from '@charmade/contract/messages';
 
-import type { Transaction } from '../repositories/database';
-import { insertSystemMessage } from '../repositories/messages';
 import type { ServiceContext } from './context';
 import { toMessage } from './message-pages';
+import type { Transaction } from '../repositories/database';
+import { insertSystemMessage } from '../repositories/messages';
 
 /** A missed invite is unread for its recipient, and a score for neither member. Lock both users first. */
 export async function addSystemMessage(

@@ -1,9 +1,9 @@
 import type { RoomAccess, VideoSignal } from '@charmade/contract/video';
 
+import type { ServiceContext } from './context';
 import { ApiError } from '../lib/api-error';
 import { createIceConfiguration } from '../lib/ice-configuration';
 import { findVideoPartnerId } from '../repositories/video';
-import type { ServiceContext } from './context';
 
 /** A room's name is its game's id. Throws a 404 for anyone but the two players of a live game. */
 async function getRoomPartnerId(context: ServiceContext, userId: string, roomName: string): Promise<string> {
