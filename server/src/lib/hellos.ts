@@ -27,7 +27,7 @@ export function getParticipantIndex(hello: Hello, userId: string): PairIndex {
   return getPairIndex(hello.userIds, userId);
 }
 
-export function isHelloDue(hello: Hello, now: Date): hello is Hello & { stateEndsAt: Date } {
+function isHelloDue(hello: Hello, now: Date): hello is Hello & { stateEndsAt: Date } {
   return hello.stateEndsAt !== null && hello.stateEndsAt <= now;
 }
 
