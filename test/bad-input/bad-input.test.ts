@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 
 import { listEndpoints } from './endpoints';
 import { listMutations, sampleInputs } from './schema-inputs';
+import { encodeCursor } from '../../server/src/lib/cursors';
 import { TEST_CITIES } from '../cities';
 import { createTestGame } from '../games';
 import { startStrangerHello } from '../hellos';
@@ -13,7 +14,6 @@ import { sendTestMessage } from '../messages';
 import { setUpTestServer } from '../server-suite';
 import { signInTestStaff } from '../staff';
 import { createTestUser } from '../users';
-import { encodeCursor } from '../../server/src/lib/cursors';
 
 const DEEPLY_NESTED = JSON.parse(`${'{"a":'.repeat(1000)}0${'}'.repeat(1000)}`);
 const WRONG_TYPES = [undefined, null, true, 0.5, '', [], DEEPLY_NESTED];

@@ -1,7 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { listReportsAgainst } from '../repositories/reports';
-import { listStaffActions } from '../repositories/staff-actions';
 import { createMatchedPair } from '../../../test/matches';
 import { sendTestMessage } from '../../../test/messages';
 import { countStoredPhotos, uploadTestPhoto } from '../../../test/photos';
@@ -10,6 +8,8 @@ import { setUpTestServer } from '../../../test/server-suite';
 import { getStatusAfterSignIn, signInByEmail } from '../../../test/sessions';
 import { type AdminClient, signInTestStaff } from '../../../test/staff';
 import { createTestUser } from '../../../test/users';
+import { listReportsAgainst } from '../repositories/reports';
+import { listStaffActions } from '../repositories/staff-actions';
 
 const server = await setUpTestServer();
 

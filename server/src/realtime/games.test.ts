@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { findGame, listGameGuesses } from '../repositories/games';
 import { advanceGameClock, createConnectedGame } from '../../../test/games';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser } from '../../../test/users';
+import { findGame, listGameGuesses } from '../repositories/games';
 
 const server = await setUpTestServer();
 

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { encodeCursor } from '../lib/cursors';
 import { TEST_CITIES } from '../../../test/cities';
 import { createTestCandidates, listCandidateIds, sendTestLike } from '../../../test/discovery';
 import { createMatchedPair } from '../../../test/matches';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser, type TestUser, type TestUserOptions } from '../../../test/users';
+import { encodeCursor } from '../lib/cursors';
 
 const server = await setUpTestServer();
 

@@ -6,11 +6,11 @@ import { secondsInHour } from 'date-fns/constants';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
-import { createPhotoUrl } from '../lib/photo-urls';
 import { drawPortrait } from '../../../dev/portraits';
 import { countStoredPhotos, createTestImage, fetchPhotoStatus, uploadTestPhoto } from '../../../test/photos';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser, type TestUser } from '../../../test/users';
+import { createPhotoUrl } from '../lib/photo-urls';
 
 const TEN_MEGABYTES = 10_485_760;
 

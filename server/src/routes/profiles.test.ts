@@ -4,12 +4,12 @@ import { INTERESTS } from '@charmade/contract/interests';
 import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
-import { createPhotoUrl } from '../lib/photo-urls';
 import { TEST_CITIES } from '../../../test/cities';
 import type { HttpReply } from '../../../test/http';
 import { countStoredPhotos, fetchPhotoStatus, uploadTestPhoto } from '../../../test/photos';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser, type TestUser } from '../../../test/users';
+import { createPhotoUrl } from '../lib/photo-urls';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const PREFERENCES = { genders: ['man'], ageMin: 25, ageMax: 35, maxKm: 40 };

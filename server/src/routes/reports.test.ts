@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
-import { listReportsAgainst } from '../repositories/reports';
 import { createTestGame } from '../../../test/games';
 import { sendAcceptedInvite, sendHelloText, startStrangerHello } from '../../../test/hellos';
 import { createMatchedPair, createTestMatch, type MatchedPair } from '../../../test/matches';
@@ -13,6 +12,7 @@ import { createTestReport } from '../../../test/reports';
 import { setUpTestServer } from '../../../test/server-suite';
 import { signInTestStaff } from '../../../test/staff';
 import { createTestUser } from '../../../test/users';
+import { listReportsAgainst } from '../repositories/reports';
 
 const server = await setUpTestServer();
 

@@ -1,13 +1,13 @@
 import type { Choice } from '@charmade/contract/private-choices';
 import { describe, expect, it } from 'vitest';
 
-import { listBusyUserIds } from '../repositories/active-participants';
-import { cluesById, listSeenClueIds, upsertSeenClues } from '../repositories/clues';
 import { createConnectedGame, createTestGame, type TestGame, type TestPlayer } from '../../../test/games';
 import { getReplyBody } from '../../../test/http';
 import { listAllMessages } from '../../../test/messages';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser, type TestUser } from '../../../test/users';
+import { listBusyUserIds } from '../repositories/active-participants';
+import { cluesById, listSeenClueIds, upsertSeenClues } from '../repositories/clues';
 
 const server = await setUpTestServer();
 

@@ -2,10 +2,10 @@ import { secondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { deletePhotos, deleteUserPhotos } from './photo-cleanup';
-import { runInTransaction } from '../repositories/database';
 import { countStoredPhotos, fetchPhotoStatus, uploadTestPhoto } from '../../../test/photos';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser } from '../../../test/users';
+import { runInTransaction } from '../repositories/database';
 
 const server = await setUpTestServer();
 

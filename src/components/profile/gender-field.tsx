@@ -1,4 +1,4 @@
-import { type Gender, genderSchema } from '@charmade/contract/profiles';
+import { genderSchema } from '@charmade/contract/profiles';
 import type { ReactNode } from 'react';
 
 import ChipGroup from '@/components/profile/chip-group';
