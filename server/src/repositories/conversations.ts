@@ -9,6 +9,7 @@ import {
 import { MESSAGE_COLUMNS, type MessageRow } from './messages';
 import type { ConversationAccess } from '../lib/conversation-access';
 import type { PairScope } from '../lib/pair-scope';
+import type { Pair } from '../lib/pairs';
 
 export interface ConversationRow extends ConversationAccess {
   id: string;
@@ -39,7 +40,7 @@ const SELECT_CONVERSATIONS = `
 export async function insertConversation(
   db: Queryable,
   matchId: string,
-  userIds: [string, string],
+  userIds: Pair<string>,
   now: Date,
 ): Promise<string> {
   const row = await queryOneRow<{ id: string }>(

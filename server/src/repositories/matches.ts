@@ -3,6 +3,7 @@ import type { Match, MatchSource } from '@charmade/contract/matches';
 import { executeStatement, type Queryable, queryOneRow, queryOptionalRow, queryRows } from './database';
 import type { UserSummaryRow } from './user-summaries';
 import type { PairScope } from '../lib/pair-scope';
+import type { Pair } from '../lib/pairs';
 
 export type MatchIds = Pick<Match, 'id' | 'conversationId'>;
 
@@ -35,7 +36,7 @@ export function listUnseenMatchRows(db: Queryable, viewerId: string, limit: numb
 }
 
 /** Returns the pair's Match, unless it has ended. */
-export function findPairMatch(db: Queryable, userIds: [string, string]): Promise<MatchIds | null> {
+export function findPairMatch(db: Queryable, userIds: Pair<string>): Promise<MatchIds | null> {
   return queryOptionalRow<MatchIds>(
     db,
     `SELECT matches.id, conversations.id AS "conversationId"
@@ -48,7 +49,7 @@ export function findPairMatch(db: Queryable, userIds: [string, string]): Promise
 
 export async function insertMatch(
   db: Queryable,
-  userIds: [string, string],
+  userIds: Pair<string>,
   source: MatchSource,
   now: Date,
 ): Promise<string> {

@@ -1,6 +1,7 @@
 import type { ServiceContext } from './context';
 import { assertConversationOpen, assertConversationReadable } from '../lib/conversation-access';
 import type { PairScope } from '../lib/pair-scope';
+import type { Pair } from '../lib/pairs';
 import {
   type ConversationMember,
   findConversationAccess,
@@ -28,7 +29,7 @@ export async function createConversation(
   context: ServiceContext,
   db: Transaction,
   matchId: string,
-  userIds: [string, string],
+  userIds: Pair<string>,
 ): Promise<string> {
   const conversationId = await insertConversation(db, matchId, userIds, context.clock.now());
   const members = userIds.map((userId) => ({ userId, conversationId }));

@@ -5,6 +5,7 @@ import type { ServiceContext } from './context';
 import { createMatch } from './matches';
 import { ApiError } from '../lib/api-error';
 import { calculateLikeAllowance } from '../lib/like-allowance';
+import type { Pair } from '../lib/pairs';
 import { runInTransaction, type Transaction } from '../repositories/database';
 import {
   deleteAllPasses,
@@ -41,7 +42,7 @@ export async function sendLike(
   kind: LikeKind,
 ): Promise<LikeReply> {
   if (senderId === recipientId) throw new ApiError(400, 'own_profile', "That's your own profile.");
-  const userIds: [string, string] = [senderId, recipientId];
+  const userIds: Pair<string> = [senderId, recipientId];
 
   return runInTransaction(context.pool, async (db) => {
     await lockUsers(db, userIds);

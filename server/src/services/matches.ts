@@ -7,6 +7,7 @@ import { sendNotification } from './notifications';
 import { toUserSummary } from './user-summaries';
 import { ApiError } from '../lib/api-error';
 import type { PairScope } from '../lib/pair-scope';
+import type { Pair } from '../lib/pairs';
 import type { Transaction } from '../repositories/database';
 import { upsertLike, withdrawMutualLikes } from '../repositories/likes';
 import {
@@ -46,7 +47,7 @@ function announceMatch(context: ServiceContext, userId: string, match: Match): v
 export async function createMatch(
   context: ServiceContext,
   db: Transaction,
-  userIds: [string, string],
+  userIds: Pair<string>,
   source: MatchSource,
 ): Promise<MatchIds> {
   const existingMatch = await findPairMatch(db, userIds);
