@@ -30,7 +30,7 @@ export async function eraseAccount(context: ServiceContext, db: Transaction, use
 }
 
 /** Denylists the address of a blocked or reported account, so deleting it escapes no moderator's decision. */
-async function holdAddress(context: ServiceContext, db: Transaction, user: UserRow): Promise<void> {
+async function denylistAddress(context: ServiceContext, db: Transaction, user: UserRow): Promise<void> {
   const { id: userId, email, status } = user;
   if (!email || status === 'deleted') return;
   const reasons = await listDenylistReasons(db, userId);
@@ -47,7 +47,7 @@ async function holdAddress(context: ServiceContext, db: Transaction, user: UserR
 export async function deleteOwnAccount(context: ServiceContext, userId: string): Promise<void> {
   await runInTransaction(context.pool, async (db) => {
     const user = await lockUser(db, userId);
-    if (user && !user.ageLockExpiresAt) await holdAddress(context, db, user);
+    if (user && !user.ageLockExpiresAt) await denylistAddress(context, db, user);
     await eraseAccount(context, db, userId);
   });
 }

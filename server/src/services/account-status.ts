@@ -61,7 +61,7 @@ export async function changeAccountStatus(
 }
 
 /** Takes the account's address off the denylist, and reactivates the account that was blocked for bringing it. */
-export async function releaseHeldAddress(
+export async function removeFromDenylist(
   context: ServiceContext,
   db: Transaction,
   userId: string,

@@ -1,15 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
 import { eraseMistakenLock } from './account-erasure';
-import { releaseHeldAddress } from './account-status';
+import { removeFromDenylist } from './account-status';
 import { findUserIdByEmail } from './denylist';
+import { runInTransaction } from '../repositories/database';
 import { setAccountStatus } from '../../../test/account-status';
 import { findTablesContaining } from '../../../test/database-search';
 import { createTestReport } from '../../../test/reports';
 import { setUpTestServer } from '../../../test/server-suite';
 import { getStatusAfterSignIn, signInByEmail } from '../../../test/sessions';
 import { createTestUser, type TestUser } from '../../../test/users';
-import { runInTransaction } from '../repositories/database';
 
 const MINOR_DATE = '2009-01-20';
 const EIGHTEENTH_BIRTHDAY = '2027-01-20T00:00:00Z';
@@ -186,7 +186,7 @@ describe("a deleted account's address", () => {
     const { id, email } = await createUserDeletedUnderReport();
     await signInByEmail(server, email);
 
-    await runInTransaction(context.pool, (db) => releaseHeldAddress(context, db, id, ['open_report']));
+    await runInTransaction(context.pool, (db) => removeFromDenylist(context, db, id, ['open_report']));
 
     expect(await getStatusAfterSignIn(server, email)).toBe('active');
   });

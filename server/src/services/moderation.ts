@@ -1,7 +1,7 @@
 import type { PhotoSize } from '@charmade/contract/photos';
 
 import { eraseMistakenLock } from './account-erasure';
-import { changeAccountStatus, releaseHeldAddress } from './account-status';
+import { changeAccountStatus, removeFromDenylist } from './account-status';
 import type { ServiceContext } from './context';
 import { deletePhotos } from './photo-cleanup';
 import { logStaffAction } from './staff-actions';
@@ -71,7 +71,7 @@ export async function applyAccountAction(
     }
 
     if (action === 'erase_lock') await eraseMistakenLock(context, db, userId);
-    else if (action === 'release_address') await releaseHeldAddress(context, db, userId, ['moderation', 'open_report']);
+    else if (action === 'release_address') await removeFromDenylist(context, db, userId, ['moderation', 'open_report']);
     else if (action === 'reinstate') await changeAccountStatus(context, db, userId, 'active');
     else {
       await changeAccountStatus(context, db, userId, SANCTION_STATUSES[action]);

@@ -2,7 +2,7 @@ import type { Page } from '@charmade/contract/pages';
 import { reportReasonSchema } from '@charmade/contract/reports';
 import { z } from 'zod';
 
-import { releaseHeldAddress } from './account-status';
+import { removeFromDenylist } from './account-status';
 import type { ServiceContext } from './context';
 import { logStaffAction } from './staff-actions';
 import { ApiError } from '../lib/api-error';
@@ -58,7 +58,7 @@ export function resolveReport(
     // An inherited denylist entry depends on the reports against the deleted account that caused it.
     const denylistedUserId = (await findPredecessorId(db, targetId)) ?? targetId;
     if (state === 'dismissed' && !(await hasOpenReport(db, denylistedUserId))) {
-      await releaseHeldAddress(context, db, denylistedUserId, ['open_report']);
+      await removeFromDenylist(context, db, denylistedUserId, ['open_report']);
     }
 
     const action = state === 'dismissed' ? 'dismiss_report' : 'action_report';
