@@ -11,7 +11,7 @@ import { getInstallationId } from '@/adapters/installation-id';
 import { useAppServices } from '@/hooks/use-app-services';
 import { hasErrorCode } from '@/lib/request-error';
 import { submitDateOfBirth } from '@/repositories/accounts';
-import { ACCOUNT_QUERY_KEY } from '@/stores/app-services';
+import { ACCOUNT_QUERY_KEY } from '@/stores/account-cache';
 
 /** The phone's date serves the form's messages only. The server decides on its own clock. */
 export function getPhoneDate(): string {

@@ -11,9 +11,22 @@ import { useAppServices } from '@/hooks/use-app-services';
 import { CURSOR_PAGING_OPTIONS, listPageItems } from '@/lib/pages';
 import type { ApiClient } from '@/repositories/api-client';
 import { blockUser, listBlocks, unblockUser, unmatchPartner } from '@/repositories/blocks';
-import { removeCachedCandidate } from '@/stores/discovery-cache';
+import { CONVERSATIONS_QUERY_KEY } from '@/stores/conversation-cache';
+import {
+  CANDIDATES_QUERY_KEY,
+  PROFILES_QUERY_KEY,
+  removeCachedCandidate,
+  SPARKS_QUERY_KEY,
+} from '@/stores/discovery-cache';
 
-const VISIBILITY_QUERY_NAMES = ['blocks', 'candidates', 'conversations', 'profiles', 'sparks'];
+const BLOCKS_QUERY_KEY = ['blocks'];
+const VISIBILITY_QUERY_KEYS = [
+  BLOCKS_QUERY_KEY,
+  CANDIDATES_QUERY_KEY,
+  CONVERSATIONS_QUERY_KEY,
+  PROFILES_QUERY_KEY,
+  SPARKS_QUERY_KEY,
+];
 
 /** Its variable is a user id, or the conversation id of an unmatch. */
 type VisibilityMutation = UseMutationResult<void, Error, string>;
@@ -24,7 +37,7 @@ function useVisibilityMutation(sendChange: (api: ApiClient, id: string) => Promi
   return useMutation({
     mutationFn: (id: string) => sendChange(api, id),
     onSuccess() {
-      for (const name of VISIBILITY_QUERY_NAMES) void queryClient.invalidateQueries({ queryKey: [name] });
+      for (const queryKey of VISIBILITY_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
     },
   });
 }
@@ -49,7 +62,7 @@ export function useUnmatchPartner(): VisibilityMutation {
 export function useBlocks(): UseInfiniteQueryResult<Block[]> {
   const { api } = useAppServices();
   return useInfiniteQuery({
-    queryKey: ['blocks'],
+    queryKey: BLOCKS_QUERY_KEY,
     queryFn: ({ pageParam }) => listBlocks(api, pageParam),
     ...CURSOR_PAGING_OPTIONS,
     select: ({ pages }) => listPageItems(pages),

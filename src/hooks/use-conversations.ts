@@ -13,12 +13,12 @@ import { useAppServices } from '@/hooks/use-app-services';
 import { CURSOR_PAGING_OPTIONS, listPageItems } from '@/lib/pages';
 import { consentToConversation, getConversation, listConversations } from '@/repositories/conversations';
 import {
-  CHAT_REFETCH_INTERVAL_MS,
+  CONVERSATION_REFETCH_INTERVAL_MS,
   CONVERSATION_LIST_QUERY_KEY,
   findListedConversation,
   getConversationQueryKey,
   refetchConversation,
-} from '@/stores/chat-cache';
+} from '@/stores/conversation-cache';
 
 export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
   const { api } = useAppServices();
@@ -28,7 +28,7 @@ export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
     queryFn: ({ pageParam, signal }) => listConversations(api, pageParam, signal),
     ...CURSOR_PAGING_OPTIONS,
     select: ({ pages }) => listPageItems(pages),
-    refetchInterval: isFocused && CHAT_REFETCH_INTERVAL_MS,
+    refetchInterval: isFocused && CONVERSATION_REFETCH_INTERVAL_MS,
     meta: { isPersisted: true },
   });
 }
@@ -41,7 +41,7 @@ export function useConversation(conversationId: string): UseQueryResult<Conversa
     queryFn: () => getConversation(api, conversationId),
     initialData: () => findListedConversation(queryClient, conversationId),
     staleTime: 0,
-    refetchInterval: CHAT_REFETCH_INTERVAL_MS,
+    refetchInterval: CONVERSATION_REFETCH_INTERVAL_MS,
   });
 }
 

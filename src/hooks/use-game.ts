@@ -15,7 +15,7 @@ import { useOnSocketConnect, useSocketEvent } from '@/hooks/use-socket';
 import { isGameOver } from '@/lib/game-phases';
 import { hasErrorCode } from '@/lib/request-error';
 import { type GameCommandName, getGame, sendGameCommand } from '@/repositories/games';
-import { ACCOUNT_QUERY_KEY } from '@/stores/app-services';
+import { ACCOUNT_QUERY_KEY } from '@/stores/account-cache';
 import { recordServerTime } from '@/stores/server-clock';
 import { showErrorToast } from '@/stores/toasts';
 

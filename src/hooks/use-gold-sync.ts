@@ -3,7 +3,9 @@ import { useEffect, useRef } from 'react';
 
 import { useHasGold } from '@/hooks/use-account';
 import { useAppServices } from '@/hooks/use-app-services';
-import { createAccountQuery } from '@/stores/app-services';
+import { clampNumber } from '@/lib/numbers';
+import { createAccountQuery } from '@/stores/account-cache';
+import { SPARKS_QUERY_KEY } from '@/stores/discovery-cache';
 import { getServerTime } from '@/stores/server-clock';
 
 const MIN_RECHECK_DELAY_MS = 5_000;
@@ -11,7 +13,7 @@ const MAX_RECHECK_DELAY_MS = 60 * 60 * 1000;
 
 function calculateRecheckDelayMs(goldUntil: string): number {
   const remainingMs = Date.parse(goldUntil) - getServerTime().getTime();
-  return Math.min(Math.max(remainingMs, MIN_RECHECK_DELAY_MS), MAX_RECHECK_DELAY_MS);
+  return clampNumber(remainingMs, MIN_RECHECK_DELAY_MS, MAX_RECHECK_DELAY_MS);
 }
 
 /** Reads the account again when Gold is due to lapse, and reloads Sparks when Gold starts or ends. */
@@ -27,7 +29,7 @@ export function useGoldSync(): void {
   });
 
   useEffect(() => {
-    if (hasGold !== hadGold.current) void queryClient.resetQueries({ queryKey: ['sparks'] });
+    if (hasGold !== hadGold.current) void queryClient.resetQueries({ queryKey: SPARKS_QUERY_KEY });
     hadGold.current = hasGold;
   }, [hasGold, queryClient]);
 }

@@ -8,7 +8,7 @@ import { useIsSocketConnected } from '@/hooks/use-socket';
 import { CURSOR_PAGING_OPTIONS, listPageItems } from '@/lib/pages';
 import { markConversationRead } from '@/repositories/conversations';
 import { listMessages } from '@/repositories/messages';
-import { cacheReadPosition, CHAT_REFETCH_INTERVAL_MS, getMessagesQueryKey } from '@/stores/chat-cache';
+import { cacheReadPosition, CONVERSATION_REFETCH_INTERVAL_MS, getMessagesQueryKey } from '@/stores/conversation-cache';
 
 /** The loaded history, oldest first. The next page holds older messages. */
 export function useMessages(conversationId: string): UseInfiniteQueryResult<Message[]> {
@@ -19,7 +19,7 @@ export function useMessages(conversationId: string): UseInfiniteQueryResult<Mess
     ...CURSOR_PAGING_OPTIONS,
     select: ({ pages }) => listPageItems(pages).reverse(),
     staleTime: 0,
-    refetchInterval: CHAT_REFETCH_INTERVAL_MS,
+    refetchInterval: CONVERSATION_REFETCH_INTERVAL_MS,
   });
 }
 

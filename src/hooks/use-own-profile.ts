@@ -9,7 +9,8 @@ import { useAccount } from '@/hooks/use-account';
 import { useAppServices } from '@/hooks/use-app-services';
 import { savePreferences } from '@/repositories/preferences';
 import { changeAvailability, saveProfile } from '@/repositories/profiles';
-import { discardCandidates, storeSavedAccount } from '@/stores/account-cache';
+import { storeSavedAccount } from '@/stores/account-cache';
+import { discardCandidates } from '@/stores/discovery-cache';
 import { showErrorToast } from '@/stores/toasts';
 
 /** Returns 0 during sign-out, while screens are still mounted. */

@@ -4,7 +4,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useAppServices } from '@/hooks/use-app-services';
 import { savePreferences } from '@/repositories/preferences';
-import { discardCandidates, storeSavedAccount } from '@/stores/account-cache';
+import { storeSavedAccount } from '@/stores/account-cache';
+import { discardCandidates } from '@/stores/discovery-cache';
 
 export function useSavePreferences(): UseMutationResult<Account, Error, Preferences> {
   const { api, queryClient } = useAppServices();

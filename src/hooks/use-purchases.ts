@@ -5,7 +5,7 @@ import type { Billing, GoldPlan } from '@/adapters/billing';
 import { useAppServices } from '@/hooks/use-app-services';
 import { hasErrorCode, RequestError } from '@/lib/request-error';
 import { redeemReceipt } from '@/repositories/purchases';
-import { ACCOUNT_QUERY_KEY, createAccountQuery } from '@/stores/app-services';
+import { ACCOUNT_QUERY_KEY, createAccountQuery } from '@/stores/account-cache';
 import { showToast } from '@/stores/toasts';
 
 export function useGoldPlans(billing: Billing): UseQueryResult<GoldPlan[]> {

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useAppServices } from '@/hooks/use-app-services';
 import { getAccount } from '@/repositories/accounts';
-import { ACCOUNT_QUERY_KEY } from '@/stores/app-services';
+import { ACCOUNT_QUERY_KEY } from '@/stores/account-cache';
 import { useSessionStore } from '@/stores/session';
 
 const CHECK_INTERVAL_MS = 60_000;

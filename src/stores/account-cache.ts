@@ -1,7 +1,14 @@
 import type { Account } from '@charmade/contract/accounts';
-import type { QueryClient } from '@tanstack/react-query';
+import type { FetchQueryOptions, QueryClient } from '@tanstack/react-query';
 
-import { ACCOUNT_QUERY_KEY } from '@/stores/app-services';
+import { getAccount } from '@/repositories/accounts';
+import type { ApiClient } from '@/repositories/api-client';
+
+export const ACCOUNT_QUERY_KEY = ['account'];
+
+export function createAccountQuery(api: ApiClient): FetchQueryOptions<Account> {
+  return { queryKey: ACCOUNT_QUERY_KEY, queryFn: () => getAccount(api), meta: { isPersisted: true } };
+}
 
 /** Caches the reply of a save. A reply that arrives after its user has signed out is dropped. */
 export async function storeSavedAccount(queryClient: QueryClient, account: Account): Promise<void> {
@@ -9,9 +16,4 @@ export async function storeSavedAccount(queryClient: QueryClient, account: Accou
   // A fetch that started before the save would overwrite it.
   await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
   queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
-}
-
-/** Discards the cached and preloaded candidates, which were chosen for an earlier city or earlier preferences. */
-export function discardCandidates(queryClient: QueryClient): void {
-  void queryClient.resetQueries({ queryKey: ['candidates'] });
 }

@@ -5,9 +5,10 @@ import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import type { AppDependencies } from '@/adapters/app-dependencies';
 import { createServerTransport } from '@/adapters/server-transport';
 import { deleteAccount, getAccount } from '@/repositories/accounts';
-import { ACCOUNT_QUERY_KEY, type AppServices, createAppServices } from '@/stores/app-services';
+import { type AppServices, createAppServices } from '@/stores/app-services';
 import { useSessionStore } from '@/stores/session';
 
+import { ACCOUNT_QUERY_KEY } from './account-cache';
 import { setAccountStatus } from '../../test/account-status';
 import { MemoryStorage } from '../../test/fakes/memory-storage';
 import { setUpTestServer } from '../../test/server-suite';

@@ -1,17 +1,15 @@
-import type { Account } from '@charmade/contract/accounts';
 import type { ErrorReply } from '@charmade/contract/errors';
 import type { SessionTokens } from '@charmade/contract/sessions';
-import type { FetchQueryOptions, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
 import type { AppDependencies } from '@/adapters/app-dependencies';
 import { createTokenStore, type TokenStore } from '@/adapters/token-store';
-import { getAccount } from '@/repositories/accounts';
 import { type ApiClient, createApiClient } from '@/repositories/api-client';
 import { createSocketClient, type SocketClient } from '@/repositories/socket-client';
 import { createQueryClient, restoreQueryCache } from '@/stores/query-cache';
 import { useSessionStore } from '@/stores/session';
 
-export const ACCOUNT_QUERY_KEY = ['account'];
+import { createAccountQuery } from './account-cache';
 
 /** The entry point's dependencies, and the long-lived objects built on them. */
 export interface AppServices extends AppDependencies {
@@ -23,10 +21,6 @@ export interface AppServices extends AppDependencies {
   startSession(tokens: SessionTokens): Promise<void>;
   /** Erases the tokens and every cache on this phone. It does not call the server. */
   endSession(): Promise<void>;
-}
-
-export function createAccountQuery(api: ApiClient): FetchQueryOptions<Account> {
-  return { queryKey: ACCOUNT_QUERY_KEY, queryFn: () => getAccount(api), meta: { isPersisted: true } };
 }
 
 export function createAppServices(dependencies: AppDependencies): AppServices {

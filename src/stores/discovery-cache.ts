@@ -49,3 +49,8 @@ export function decrementLikeAllowance(queryClient: QueryClient): void {
     allowance?.remainingCount ? { ...allowance, remainingCount: allowance.remainingCount - 1 } : undefined,
   );
 }
+
+/** Discards the cached and preloaded candidates, which were chosen for an earlier city or earlier preferences. */
+export function discardCandidates(queryClient: QueryClient): void {
+  void queryClient.resetQueries({ queryKey: CANDIDATES_QUERY_KEY });
+}

@@ -4,7 +4,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useAppServices } from '@/hooks/use-app-services';
 import { useOnSocketConnect, useSocketEvent } from '@/hooks/use-socket';
 import { uploadPhoto } from '@/repositories/photos';
-import { cacheMessage, refetchAllChats, refetchConversation } from '@/stores/chat-cache';
+import { cacheMessage, refetchAllConversations, refetchConversation } from '@/stores/conversation-cache';
 import { messageDrafts } from '@/stores/message-drafts';
 import { outboxStore } from '@/stores/outbox';
 import { startOutboxSender } from '@/stores/outbox-sender';
@@ -18,7 +18,7 @@ export default function ChatSync(): null {
     cacheMessage(queryClient, conversationId, message, message.senderId === ownId),
   );
   useSocketEvent('conversation:changed', ({ conversationId }) => refetchConversation(queryClient, conversationId));
-  useOnSocketConnect(() => refetchAllChats(queryClient));
+  useOnSocketConnect(() => refetchAllConversations(queryClient));
 
   useEffect(() => {
     const stopOutboxSender = startOutboxSender({

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { addMessageToHistory, addMessageToList, markReadInList } from '@/lib/chat-pages';
+import { addMessageToHistory, addMessageToList, markReadInList } from '@/lib/conversation-pages';
 
 import { createMessage, OPEN_CONVERSATION } from '../../test/chat-fixtures';
 

@@ -3,19 +3,19 @@ import type { Message } from '@charmade/contract/messages';
 import type { Page } from '@charmade/contract/pages';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
-import { addMessageToHistory, addMessageToList, markReadInList, type PageUpdate } from '@/lib/chat-pages';
+import { addMessageToHistory, addMessageToList, markReadInList, type PageUpdate } from '@/lib/conversation-pages';
 import { listPageItems } from '@/lib/pages';
 import { refetchQueries } from '@/stores/query-refetch';
 
 /** How often visible chat data is read again. A lost event that no later event follows leaves no gap to detect. */
-export const CHAT_REFETCH_INTERVAL_MS = 60_000;
+export const CONVERSATION_REFETCH_INTERVAL_MS = 60_000;
 
-const CHAT_QUERY_KEY = ['conversations'];
-export const CONVERSATION_LIST_QUERY_KEY = [...CHAT_QUERY_KEY, 'list'];
-export const UNREAD_COUNT_QUERY_KEY = [...CHAT_QUERY_KEY, 'unread-count'];
+export const CONVERSATIONS_QUERY_KEY = ['conversations'];
+export const CONVERSATION_LIST_QUERY_KEY = [...CONVERSATIONS_QUERY_KEY, 'list'];
+export const UNREAD_COUNT_QUERY_KEY = [...CONVERSATIONS_QUERY_KEY, 'unread-count'];
 
 export function getConversationQueryKey(conversationId: string): QueryKey {
-  return [...CHAT_QUERY_KEY, 'detail', conversationId];
+  return [...CONVERSATIONS_QUERY_KEY, 'detail', conversationId];
 }
 
 export function getMessagesQueryKey(conversationId: string): QueryKey {
@@ -64,6 +64,6 @@ export async function refetchConversation(queryClient: QueryClient, conversation
   await Promise.all(queryKeys.map((queryKey) => refetchQueries(queryClient, queryKey)));
 }
 
-export function refetchAllChats(queryClient: QueryClient): Promise<void> {
-  return refetchQueries(queryClient, CHAT_QUERY_KEY);
+export function refetchAllConversations(queryClient: QueryClient): Promise<void> {
+  return refetchQueries(queryClient, CONVERSATIONS_QUERY_KEY);
 }
