@@ -14,7 +14,7 @@ export function useSocketConnection(): void {
 
 export function useIsSocketConnected(): boolean {
   const { socket } = useAppServices();
-  return useSyncExternalStore(socket.subscribeToConnection, socket.isConnected);
+  return useSyncExternalStore(socket.subscribeToStatus, socket.isConnected);
 }
 
 export function useSocketEvent<Name extends ServerEventName>(
@@ -30,6 +30,6 @@ export function useSocketEvent<Name extends ServerEventName>(
 export function useOnSocketConnect(onConnect: () => void): void {
   const { socket } = useAppServices();
   const handleConnect = useEffectEvent(onConnect);
-  useEffect(() => socket.subscribeToConnection(() => socket.isConnected() && handleConnect()), [socket]);
+  useEffect(() => socket.subscribeToConnect(() => handleConnect()), [socket]);
   useSocketEvent('events:lost', () => onConnect());
 }

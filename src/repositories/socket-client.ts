@@ -37,8 +37,10 @@ export interface SocketClient {
     name: Name,
     listener: (payload: ServerEventPayload<Name>) => void,
   ): () => void;
+  /** Calls `listener` on each connect and reconnect. Returns the function that unsubscribes. */
+  subscribeToConnect(listener: () => void): () => void;
   /** Calls `listener` on each connect and disconnect. Returns the function that unsubscribes. */
-  subscribeToConnection(listener: () => void): () => void;
+  subscribeToStatus(listener: () => void): () => void;
 }
 
 export function createSocketClient({
@@ -113,7 +115,11 @@ export function createSocketClient({
       socket.on(name, handleEvent);
       return () => socket.off(name, handleEvent);
     },
-    subscribeToConnection(listener) {
+    subscribeToConnect(listener) {
+      socket.on('connect', listener);
+      return () => socket.off('connect', listener);
+    },
+    subscribeToStatus(listener) {
       socket.on('connect', listener);
       socket.on('disconnect', listener);
       return () => {

@@ -7,6 +7,6 @@ export function createSignalingChannel(socket: SocketClient): SignalingChannel {
     sendSignal: (roomName, signal) => socket.sendEvent('video:signal', { roomName, signal }),
     subscribeToSignals: (roomName, listener) =>
       socket.subscribeToEvent('video:signal', (payload) => payload.roomName === roomName && listener(payload.signal)),
-    subscribeToReconnect: (listener) => socket.subscribeToConnection(() => socket.isConnected() && listener()),
+    subscribeToReconnect: (listener) => socket.subscribeToConnect(listener),
   };
 }

@@ -98,7 +98,7 @@ export function startOutboxSender({
     storage.setItem(OUTBOX_KEY, JSON.stringify(messages)).catch(() => {});
     void sendNextMessage();
   });
-  const unsubscribeFromSocket = socket.subscribeToConnection(() => socket.isConnected() && endDelay?.());
+  const unsubscribeFromSocket = socket.subscribeToConnect(() => endDelay?.());
 
   void readSavedMessages(storage)
     .catch(() => [])

@@ -54,7 +54,7 @@ it('has 2,000 clients back within the 20 s after which their games would end', a
   for (let index = 0; index < 2_000; index++) {
     const user = await createTestUser(fixtureServer, { hasProfile: false });
     const socket = await connectAppSocket(user, port);
-    socket.subscribeToConnection(() => socket.isConnected() && reconnectedUserIds.add(user.id));
+    socket.subscribeToStatus(() => socket.isConnected() && reconnectedUserIds.add(user.id));
   }
 
   await killActiveProcess();
