@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
+import { executeStatement, runInTransaction, type Transaction } from '../repositories/database';
+import { lockUsers } from '../repositories/users';
+import { waitForLockWaiters } from '../../../test/locks';
 import { createMatchedPair } from '../../../test/matches';
 import { listAllMessages, pauseTestConversation, sendTestMessage } from '../../../test/messages';
 import { startPeerServer } from '../../../test/peer-server';
@@ -9,9 +12,6 @@ import { fetchPhotoStatus, uploadTestPhoto } from '../../../test/photos';
 import { setUpTestServer } from '../../../test/server-suite';
 import { connectTestSocket } from '../../../test/sockets';
 import { createTestUser } from '../../../test/users';
-import { waitUntil } from '../../../test/wait';
-import { executeStatement, runInTransaction, type Transaction } from '../repositories/database';
-import { lockUsers } from '../repositories/users';
 
 const server = await setUpTestServer();
 
@@ -31,12 +31,7 @@ async function raceWithLock<Result>(
   const results = await runInTransaction(server.context.pool, async (db) => {
     await lockUsers(db, [userId]);
     const pendingResults = commands.map((runCommand) => runCommand());
-    await waitUntil('the commands to wait for a lock', async () => {
-      const rows = await server.queryRows(
-        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-      );
-      return rows.length === commands.length;
-    });
+    await waitForLockWaiters(server, commands.length);
     await change?.(db);
     return pendingResults;
   });

@@ -2,22 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
+import { runInTransaction } from '../repositories/database';
+import { lockUsers } from '../repositories/users';
 import { sendTestLike } from '../../../test/discovery';
+import { waitForLockWaiters } from '../../../test/locks';
 import { createMatchedPair } from '../../../test/matches';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser, type TestUser } from '../../../test/users';
-import { waitUntil } from '../../../test/wait';
-import { runInTransaction } from '../repositories/database';
-import { lockUsers } from '../repositories/users';
 
 const server = await setUpTestServer();
-
-async function countLockWaiters(): Promise<number> {
-  const rows = await server.queryRows(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  );
-  return rows.length;
-}
 
 /** Lists every kind of thing that any two users still share. */
 function listSharedActivity(): Promise<{ kind: string }[]> {
@@ -46,8 +39,8 @@ describe.each([
     await runInTransaction(server.context.pool, async (db) => {
       await lockUsers(db, [blocker.id, blocked.id]);
       for (const send of senders) {
-        const waiterCount = pendingReplies.push(send());
-        await waitUntil(`${waiterCount} lock waiters`, async () => (await countLockWaiters()) === waiterCount);
+        pendingReplies.push(send());
+        await waitForLockWaiters(server, pendingReplies.length);
       }
     });
     return (await Promise.all(pendingReplies))[senders.indexOf(sendCommand)];
