@@ -13,11 +13,11 @@ export const MAX_ROUND_POINTS = 20;
 export const MAX_GUESS_LENGTH = 100;
 export const HEARTBEAT_INTERVAL_MS = 2_000;
 
-export const gameOriginSchema = z.enum(['match', 'chat', 'hello', 'rush']);
+const gameOriginSchema = z.enum(['match', 'chat', 'hello', 'rush']);
 export type GameOrigin = z.infer<typeof gameOriginSchema>;
 
 /** `talking` is the free talk on video that follows the rounds of a Rush date. */
-export const gamePhaseSchema = z.enum([
+const gamePhaseSchema = z.enum([
   'waiting',
   'ready',
   'acting',
