@@ -11,8 +11,11 @@ import { authorizeUser } from '../services/access';
 import type { ServiceContext } from '../services/context';
 import { resolveApiError } from '../services/errors';
 
-/** Heartbeats are saved in batches, and that statement reads the account status in place of the guard. */
-export const BATCHED_EVENT: ClientEventName = 'game:heartbeat';
+/**
+ * The most frequent events. The first statement of each finds nothing for an account that is not active, so the
+ * guard's round trip is needed only after a refusal, to name the account's status as its cause.
+ */
+const SELF_GUARDED_EVENTS: ClientEventName[] = ['game:heartbeat', 'game:guess', 'message:send'];
 
 export type EventDispatcher = (name: string, payload: unknown, source: EventSource) => Promise<Acknowledgement>;
 
@@ -20,7 +23,7 @@ function isClientEventName(name: string): name is ClientEventName {
   return Object.hasOwn(clientEvents, name);
 }
 
-/** Every socket event passes through the returned function: the guard, then the schema, then the handler. */
+/** Every socket event passes through the returned function, which applies the guard, the schema and the handler. */
 export function createEventDispatcher(context: ServiceContext): EventDispatcher {
   const messageLimit = createMessageLimit();
   const handlers: EventHandlers<typeof clientEvents> = {
@@ -30,16 +33,32 @@ export function createEventDispatcher(context: ServiceContext): EventDispatcher 
     ...createVideoEventHandlers(context),
   };
 
+  async function runHandler(name: ClientEventName, payload: unknown, source: EventSource): Promise<Acknowledgement> {
+    const input = validateInput<unknown>(clientEvents[name].payload, payload);
+    if (input.error) throw input.error;
+    // TypeScript cannot tell that the schema and the handler belong to the same event.
+    const reply: unknown = await handlers[name](input.value as never, source);
+    return { ...clientEvents[name].reply.parse(reply ?? {}), ok: true };
+  }
+
+  async function runGuardedHandler(
+    name: ClientEventName,
+    payload: unknown,
+    source: EventSource,
+  ): Promise<Acknowledgement> {
+    const runGuard = (): Promise<void> => authorizeUser(context, source.userId, 'adult');
+    if (!SELF_GUARDED_EVENTS.includes(name)) return runGuard().then(() => runHandler(name, payload, source));
+    return runHandler(name, payload, source).catch(async (error: unknown) => {
+      if (error instanceof ApiError) await runGuard();
+      throw error;
+    });
+  }
+
   return async (name, payload, source) => {
     try {
       if (!isClientEventName(name)) throw new ApiError(404, 'unknown_event', 'The server does not know this event.');
       assertPayloadSize(payload);
-      if (name !== BATCHED_EVENT) await authorizeUser(context, source.userId, 'adult');
-      const input = validateInput<unknown>(clientEvents[name].payload, payload);
-      if (input.error) throw input.error;
-      // TypeScript cannot tell that the schema and the handler belong to the same event.
-      const reply: unknown = await handlers[name](input.value as never, source);
-      return { ...clientEvents[name].reply.parse(reply ?? {}), ok: true };
+      return await runGuardedHandler(name, payload, source);
     } catch (error) {
       return { ok: false, ...resolveApiError(context.logger, error).toReply() };
     }

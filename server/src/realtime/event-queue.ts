@@ -1,7 +1,7 @@
 import type { Acknowledgement } from '@charmade/contract/events';
 import type { Socket } from 'socket.io';
 
-import { BATCHED_EVENT, type EventDispatcher } from './dispatcher';
+import type { EventDispatcher } from './dispatcher';
 import type { Clock } from '../adapters/clock';
 
 const MAX_PENDING_EVENTS = 100;
@@ -13,19 +13,19 @@ const QUEUE_FULL: Acknowledgement = {
 };
 
 /**
- * Dispatches a socket's events one at a time, in order of arrival, so one client occupies at most
- * one database connection. Heartbeats skip the queue, so a slow command does not look like a drop.
+ * Dispatches a socket's events one at a time, in order of arrival, so one client cannot occupy the database
+ * pool. Heartbeats have their own queue, so a slow command does not look like a drop.
  */
 export function listenForEvents(socket: Socket, userId: string, clock: Clock, dispatchEvent: EventDispatcher): void {
-  let queueTail: Promise<unknown> | undefined;
+  const queueTails: Partial<Record<'heartbeats' | 'commands', Promise<unknown>>> = {};
   let pendingCount = 0;
 
   async function enqueueEvent(name: string, payload: unknown): Promise<Acknowledgement> {
     if (pendingCount >= MAX_PENDING_EVENTS) return QUEUE_FULL;
     const source = { userId, receivedAt: clock.now() };
-    const predecessor = Promise.resolve(name === BATCHED_EVENT ? undefined : queueTail);
-    const acknowledgement = predecessor.then(() => dispatchEvent(name, payload, source));
-    if (name !== BATCHED_EVENT) queueTail = acknowledgement;
+    const queueName = name === 'game:heartbeat' ? 'heartbeats' : 'commands';
+    const acknowledgement = Promise.resolve(queueTails[queueName]).then(() => dispatchEvent(name, payload, source));
+    queueTails[queueName] = acknowledgement;
     pendingCount += 1;
     return acknowledgement.finally(() => (pendingCount -= 1));
   }

@@ -61,6 +61,15 @@ export function findGame(db: Queryable, gameId: string): Promise<GameRow | null>
   return queryOptionalRow<GameRow>(db, `${SELECT_GAMES} WHERE games.id = $1`, [gameId]);
 }
 
+/** Also returns null when the account of `userId` is not active. */
+export function findGameForActiveUser(db: Queryable, gameId: string, userId: string): Promise<GameRow | null> {
+  return queryOptionalRow<GameRow>(
+    db,
+    `${SELECT_GAMES} WHERE games.id = $1 AND EXISTS (SELECT FROM users WHERE id = $2 AND status = 'active')`,
+    [gameId, userId],
+  );
+}
+
 export function lockGame(db: Transaction, gameId: string): Promise<GameRow> {
   return queryOneRow<GameRow>(db, `${SELECT_GAMES} WHERE games.id = $1 FOR NO KEY UPDATE OF games`, [gameId]);
 }

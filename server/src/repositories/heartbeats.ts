@@ -1,7 +1,6 @@
 import type { GamePhase } from '@charmade/contract/games';
 
 import { executeStatement, type Queryable, queryRows } from './database';
-import type { AccountAccess } from '../lib/access';
 
 export interface Heartbeat {
   userId: string;
@@ -10,8 +9,7 @@ export interface Heartbeat {
 }
 
 interface HeartbeatRow {
-  account: AccountAccess | null;
-  /** Null unless the sender plays in that game. */
+  /** Null unless the sender is active and plays in that game. */
   game: { phase: GamePhase; version: number } | null;
   partnerHeartbeatAt: Date | null;
 }
@@ -24,11 +22,13 @@ export function saveHeartbeats(db: Queryable, heartbeats: Heartbeat[], timeoutMs
   return queryRows<HeartbeatRow>(
     db,
     `WITH heartbeats AS (
-       SELECT * FROM unnest($1::uuid[], $2::uuid[], $3::timestamptz[])
+       SELECT *, (SELECT status = 'active' FROM users WHERE id = user_id) AS is_active
+       FROM unnest($1::uuid[], $2::uuid[], $3::timestamptz[])
          WITH ORDINALITY AS heartbeats (user_id, game_id, received_at, batch_index)
      ), timely AS (
        SELECT user_id, received_at FROM active_participants JOIN heartbeats USING (user_id, game_id)
-       WHERE received_at > last_heartbeat_at AND received_at <= last_heartbeat_at + $4 * interval '1 millisecond'
+       WHERE is_active
+         AND received_at > last_heartbeat_at AND received_at <= last_heartbeat_at + $4 * interval '1 millisecond'
        FOR NO KEY UPDATE OF active_participants SKIP LOCKED
      ), saved AS (
        UPDATE active_participants SET last_heartbeat_at = received_at
@@ -36,14 +36,10 @@ export function saveHeartbeats(db: Queryable, heartbeats: Heartbeat[], timeoutMs
        WHERE active_participants.user_id = latest.user_id
      )
      SELECT (SELECT json_build_object(
-                      'status', status,
-                      'hasDateOfBirth', date_of_birth IS NOT NULL,
-                      'hasProfile', (SELECT count(*) = 1 FROM profiles WHERE profiles.user_id = users.id))
-             FROM users WHERE id = heartbeats.user_id) AS account,
-            (SELECT json_build_object(
                       'phase', phase,
                       'version', state -> 'versions' -> (CASE heartbeats.user_id WHEN player_a THEN 0 ELSE 1 END))
-             FROM games WHERE id = heartbeats.game_id AND heartbeats.user_id IN (player_a, player_b)) AS game,
+             FROM games
+             WHERE id = heartbeats.game_id AND heartbeats.user_id IN (player_a, player_b) AND is_active) AS game,
             (SELECT partner.last_heartbeat_at
              FROM active_participants AS sender
              JOIN active_participants AS partner ON partner.user_id = sender.partner_id

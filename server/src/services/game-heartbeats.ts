@@ -4,7 +4,6 @@ import { differenceInMilliseconds, subMilliseconds } from 'date-fns';
 
 import type { ServiceContext } from './context';
 import { createGameNotFoundError } from './games';
-import { assertAccess } from '../lib/access';
 import { createBatchQueue } from '../lib/batch-queue';
 import { RECONNECT_TIMEOUT_MS } from '../lib/game-phases';
 import { getStage } from '../lib/game-state';
@@ -24,8 +23,7 @@ export function createHeartbeatRecorder(
   );
 
   return async (heartbeat) => {
-    const { account, game, partnerHeartbeatAt } = await saveHeartbeat(heartbeat);
-    assertAccess(account, 'adult');
+    const { game, partnerHeartbeatAt } = await saveHeartbeat(heartbeat);
     if (!game) throw createGameNotFoundError();
 
     // After the rounds, a partner who stops sending heartbeats has probably chosen, which must stay private.

@@ -7,7 +7,7 @@ import { ApiError } from '../lib/api-error';
 import type { GameAction } from '../lib/game-commands';
 import { getStage } from '../lib/game-state';
 import { PAIR_INDEXES, type PairIndex } from '../lib/pairs';
-import { findGame, type GameRow } from '../repositories/games';
+import { findGameForActiveUser, type GameRow } from '../repositories/games';
 import { canSeeEachOther } from '../repositories/visibility';
 
 const HIDDEN_PARTNER_NAME = 'Your partner';
@@ -22,7 +22,7 @@ async function getOwnGame(
   userId: string,
   gameId: string,
 ): Promise<{ game: GameRow; playerIndex: PairIndex }> {
-  const game = await findGame(context.pool, gameId);
+  const game = await findGameForActiveUser(context.pool, gameId, userId);
   const playerIndex = PAIR_INDEXES.find((index) => game?.players[index].id === userId);
   if (!game || playerIndex === undefined) throw createGameNotFoundError();
   return { game, playerIndex };
