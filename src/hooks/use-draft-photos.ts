@@ -9,6 +9,7 @@ import type { DraftPhoto, ProfileFormValues } from '@/hooks/use-profile-form';
 import { moveItem } from '@/lib/lists';
 import { getErrorMessage } from '@/lib/request-error';
 import { createUnreadablePhotoError, uploadPhoto } from '@/repositories/photos';
+import { runSystemModal } from '@/stores/sheets';
 
 interface DraftPhotos {
   photos: DraftPhoto[];
@@ -57,7 +58,7 @@ export function useDraftPhotos(): DraftPhotos {
     photos,
     errorMessage: errorMessage ?? formatUploadFailure(photos),
     async addPhotos() {
-      const localPhotos = await pickPhotos(MAX_PHOTO_COUNT - photos.length).catch(() => {
+      const localPhotos = await runSystemModal(() => pickPhotos(MAX_PHOTO_COUNT - photos.length)).catch(() => {
         setError('photos', { message: createUnreadablePhotoError().message });
         return [];
       });

@@ -1,9 +1,12 @@
 import type { HelloSnapshot } from '@charmade/contract/hellos';
 import type { Invite } from '@charmade/contract/invites';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { MEMBER_ACCOUNT, renderApp } from './render-app';
 import { FakeTransport } from '../fakes/fake-transport';
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
 const HELLO_ID = '00000000-0000-4000-8000-000000000010';
 const HELLO_PATH = `/hellos/${HELLO_ID}`;
@@ -106,6 +109,24 @@ describe('the Invite sheet', () => {
     expect(await screen.findByText('Maya wants to play charades')).toBeOnTheScreen();
   });
 
+  it("waits until the system's photo picker has closed", async () => {
+    let cancelPicker = (): void => {};
+    jest
+      .mocked(launchImageLibraryAsync)
+      .mockReturnValue(new Promise((resolve) => (cancelPicker = () => resolve({ canceled: true, assets: null }))));
+    const transport = createTransport();
+    renderApp('/edit-profile', { transport });
+    fireEvent.press(await screen.findByRole('button', { name: 'Add photo 2' }));
+    transport.setReply('GET /invites', { items: [INVITE], nextCursor: null });
+    await reconnectSocket(transport);
+    await act(() => jest.advanceTimersByTimeAsync(2_000));
+    expect(screen.queryByText('Maya wants to say Hello')).not.toBeOnTheScreen();
+
+    cancelPicker();
+
+    expect(await screen.findByText('Maya wants to say Hello')).toBeOnTheScreen();
+  });
+
   it('waits until a Hello has ended', async () => {
     const { socket } = await renderActiveHello();
 
@@ -120,6 +141,18 @@ describe('the Invite sheet', () => {
 });
 
 describe('the Hello screen', () => {
+  it.each([
+    ['You said yes', 'deciding', 'pending'],
+    ["It's a match, chat opened", 'matched', 'matched'],
+    ['Not this time', 'closed', 'not_matched'],
+  ] as const)('shows "%s" after a yes, in state %s', async (title, state, outcome) => {
+    renderApp(HELLO_PATH, {
+      transport: createTransport({ ...DECIDING_HELLO, state, decision: { ownChoice: 'yes', outcome } }),
+    });
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  });
+
   it("counts down on the server's clock", async () => {
     await renderActiveHello({ ...ACTIVE_HELLO, serverTime: '2026-06-15T12:01:01.000Z' });
 

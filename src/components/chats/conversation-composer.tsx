@@ -6,6 +6,7 @@ import { useTypingAnnouncer } from '@/hooks/use-typing';
 import type { PendingMessage } from '@/lib/pending-messages';
 import { createUnreadablePhotoError } from '@/repositories/photos';
 import { messageDrafts } from '@/stores/message-drafts';
+import { runSystemModal } from '@/stores/sheets';
 import { showErrorToast } from '@/stores/toasts';
 
 /** The composer with what only a conversation has: a kept draft, typing events and photos. */
@@ -30,7 +31,7 @@ export default function ConversationComposer({
 
   async function sendPhoto(): Promise<void> {
     try {
-      const [localPhoto] = await pickPhotos(1);
+      const [localPhoto] = await runSystemModal(() => pickPhotos(1));
       if (localPhoto) onSend({ kind: 'photo', localPhoto });
     } catch {
       showErrorToast(createUnreadablePhotoError());
