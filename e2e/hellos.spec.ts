@@ -28,7 +28,7 @@ test('a Hello can be reported with its messages after the other person has left'
   await secondSocket.sendEvent('hello:leave', { helloId });
   await expect(page.getByText('This Hello has ended')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Report or block' }).click();
+  await page.getByRole('button', { name: 'Safety options' }).click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Report/ })

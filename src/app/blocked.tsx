@@ -1,6 +1,6 @@
 import type { BlockedStatus } from '@charmade/contract/errors';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import DeleteAccountSheet from '@/components/accounts/delete-account-sheet';
 import SupportContact from '@/components/accounts/support-contact';
@@ -8,6 +8,7 @@ import type { IconName } from '@/components/ui/app-icon';
 import EmptyState from '@/components/ui/empty-state';
 import PillButton from '@/components/ui/pill-button';
 import SafeScreen from '@/components/ui/safe-screen';
+import ScreenFooter from '@/components/ui/screen-footer';
 import { useReinstatementCheck } from '@/hooks/use-reinstatement-check';
 import { useSignOut } from '@/hooks/use-sign-out';
 import { useSessionStore } from '@/stores/session';
@@ -44,15 +45,15 @@ export default function BlockedScreen(): ReactNode {
       <EmptyState {...NOTICES[blockedStatus]}>
         <SupportContact title="A mistake? Write to us" />
       </EmptyState>
-      <View style={styles.actions}>
+      <ScreenFooter style={styles.actions}>
         <PillButton label="Sign out" onPress={signOut} />
         <PillButton label="Delete account" variant="text" onPress={() => setIsDeleteSheetVisible(true)} />
-      </View>
+      </ScreenFooter>
       <DeleteAccountSheet isVisible={isDeleteSheetVisible} onCancel={() => setIsDeleteSheetVisible(false)} />
     </SafeScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  actions: { paddingHorizontal: spacing.xl },
 });

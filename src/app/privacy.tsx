@@ -26,7 +26,7 @@ const SECTIONS: PolicySection[] = [
   {
     icon: 'trash-can-outline',
     title: 'When you delete your account',
-    text: 'We erase your address, birthday, profile, photos and likes. Messages you sent stay under "Deleted member".',
+    text: 'We erase your address, birthday, profile, photos and likes. Messages you sent stay under “Deleted member”.',
   },
   {
     icon: 'shield-check-outline',

@@ -5,7 +5,7 @@ import { useHasGold } from '@/hooks/use-account';
 import { useDeleteAccount } from '@/hooks/use-delete-account';
 
 const CONSEQUENCES =
-  'Your account, profile and photos are erased for good. Any messages you sent stay in their chats, under "Deleted member".';
+  'Your account, profile and photos are erased for good. Any messages you sent stay in their chats, under “Deleted member”.';
 
 export default function DeleteAccountSheet({
   isVisible,

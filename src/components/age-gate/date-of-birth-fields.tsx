@@ -48,6 +48,7 @@ export default function DateOfBirthFields({ form }: { form: UseFormReturn<DateFi
                 autoFocus={index === 0}
                 autoComplete="off"
                 inputMode="numeric"
+                maxFontSizeMultiplier={1.5}
                 maxLength={DATE_FIELD_LENGTHS[name]}
                 containerStyle={name === 'year' ? styles.wideField : styles.narrowField}
                 style={styles.input}

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import SafetyButton from '@/components/safety/safety-button';
 import AppText from '@/components/ui/app-text';
 import RoundIconButton from '@/components/ui/round-icon-button';
 import UserAvatar from '@/components/ui/user-avatar';
@@ -36,7 +37,7 @@ export default function ConversationHeader({
       >
         <UserAvatar url={partner.thumbnailUrl} size={40} />
         <View style={styles.text}>
-          <AppText variant="titleLarge" numberOfLines={1}>
+          <AppText variant="titleLarge" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {partner.displayName}
           </AppText>
           {isPartnerTyping && (
@@ -46,7 +47,7 @@ export default function ConversationHeader({
           )}
         </View>
       </Pressable>
-      <RoundIconButton icon="shield-outline" label="Safety options" onPress={onOpenMenu} />
+      <SafetyButton onPress={onOpenMenu} />
     </View>
   );
 }

@@ -10,12 +10,14 @@ import EmptyState from '@/components/ui/empty-state';
 import ErrorState from '@/components/ui/error-state';
 import PillButton from '@/components/ui/pill-button';
 import { useConversations } from '@/hooks/use-conversations';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { showErrorToast } from '@/stores/toasts';
 import { spacing } from '@/theme/tokens';
 
 export default function ConversationList(): ReactNode {
   const router = useRouter();
   const { data: conversations, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useConversations();
+  const hasLargeText = useHasLargeText();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshList(): Promise<void> {
@@ -46,7 +48,7 @@ export default function ConversationList(): ReactNode {
         >
           <PillButton label="Discover people" onPress={() => router.navigate('/')} />
         </EmptyState>
-        {ad}
+        {!hasLargeText && ad}
       </>
     );
   }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/ui/app-text';
 import TextField from '@/components/ui/text-field';
-import { DISABLED_OPACITY, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { typeScale } from '@/theme/typography';
 
 const MAX_HEIGHT = 136;
@@ -21,7 +21,7 @@ export default function GrowingTextField({
   onChangeText: (text: string) => void;
 }): ReactNode {
   return (
-    <View style={[styles.field, isDisabled && { opacity: DISABLED_OPACITY }]}>
+    <View style={styles.field}>
       {/* An invisible copy of the text sets the height. The zero-width space makes an empty last line count. */}
       <AppText aria-hidden style={[styles.text, styles.invisible]}>
         {`${value}\u200B`}

@@ -20,7 +20,7 @@ export default function NoCandidates(): ReactNode {
   const canWiden = preferences && suggestedKm > preferences.maxKm;
 
   return (
-    <EmptyState icon="map-marker-radius-outline" title="No one new nearby. Widen your preferences.">
+    <EmptyState icon="map-marker-radius-outline" title={'No one new nearby.\nWiden your preferences.'}>
       {canWiden && (
         <PillButton
           label={`Widen to ${suggestedKm} km`}

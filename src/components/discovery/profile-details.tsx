@@ -9,12 +9,12 @@ import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useSharedInterests } from '@/hooks/use-shared-interests';
 import { formatLocation, formatNameAndAge } from '@/lib/candidate-text';
+import { isLongName } from '@/lib/long-names';
 import { GENDER_LABELS } from '@/lib/profile-text';
 import { radii, spacing } from '@/theme/tokens';
 
 // Leaves room for the name under the photo on the shortest screens.
-const PHOTO_HEIGHT_RATIO = 0.52;
-const MAX_LARGE_NAME_LENGTH = 16;
+const PHOTO_HEIGHT_RATIO = 0.48;
 
 /** The scrolling body of a full profile. `children` comes before the bio. */
 export default function ProfileDetails({ profile, children }: { profile: Candidate; children: ReactNode }): ReactNode {
@@ -39,10 +39,7 @@ export default function ProfileDetails({ profile, children }: { profile: Candida
         <PhotoPager photos={profile.photos} />
       </View>
       <View style={styles.section}>
-        <AppText
-          role="heading"
-          variant={profile.displayName.length > MAX_LARGE_NAME_LENGTH ? 'headlineSmall' : 'headlineLarge'}
-        >
+        <AppText role="heading" variant={isLongName(profile.displayName) ? 'headlineSmall' : 'headlineLarge'}>
           {formatNameAndAge(profile)}
         </AppText>
         {renderFact('map-marker-outline', formatLocation(profile))}

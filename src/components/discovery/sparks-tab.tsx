@@ -8,6 +8,7 @@ import AppText from '@/components/ui/app-text';
 import EmptyState from '@/components/ui/empty-state';
 import ErrorState from '@/components/ui/error-state';
 import PillButton from '@/components/ui/pill-button';
+import ScreenFooter from '@/components/ui/screen-footer';
 import { useHasGold } from '@/hooks/use-account';
 import { useAnswerActions } from '@/hooks/use-answers';
 import { useSparks } from '@/hooks/use-sparks';
@@ -48,13 +49,9 @@ export default function SparksTab({ onStartSwiping }: { onStartSwiping: () => vo
         renderCell={(spark) => <SparkTile spark={spark} onAnswer={(kind) => answerSpark(spark, kind)} />}
       />
       {!hasGold && !isEmpty && (
-        <PillButton
-          label="See names with Gold"
-          icon="creation"
-          variant="gold"
-          onPress={() => router.push('/gold')}
-          style={styles.goldButton}
-        />
+        <ScreenFooter>
+          <PillButton label="See names with Gold" icon="creation" variant="gold" onPress={() => router.push('/gold')} />
+        </ScreenFooter>
       )}
     </>
   );
@@ -62,5 +59,4 @@ export default function SparksTab({ onStartSwiping }: { onStartSwiping: () => vo
 
 const styles = StyleSheet.create({
   header: { padding: spacing.sm },
-  goldButton: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
 });

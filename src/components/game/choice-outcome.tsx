@@ -12,7 +12,11 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { spacing } from '@/theme/tokens';
 
-const OUTCOME_TITLES = { pending: 'You said yes', matched: "It's a match, chat opened", not_matched: 'Not this time' };
+const OUTCOME_TITLES = {
+  pending: 'You said yes',
+  matched: "It's a match, chat\u00A0opened",
+  not_matched: 'Not this time',
+};
 
 /** The foot of the Final screen once the member has chosen, or the time to choose is over. */
 export default function ChoiceOutcome({ game, onExit }: { game: GameSnapshot; onExit: () => void }): ReactNode {

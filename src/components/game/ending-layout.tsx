@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import SafetyButton from '@/components/game/safety-button';
+import SafetyButton from '@/components/safety/safety-button';
 import SafeScreen from '@/components/ui/safe-screen';
+import ScreenFooter from '@/components/ui/screen-footer';
 import { spacing } from '@/theme/tokens';
 
 /** The frame of every screen that follows the call. Each still offers Report and Block. */
@@ -20,16 +21,15 @@ export default function EndingLayout({
       <ScrollView contentContainerStyle={styles.content}>
         {children}
         <View style={styles.safetyButton}>
-          <SafetyButton onPress={onSafetyPress} />
+          <SafetyButton variant="tonal" onPress={onSafetyPress} />
         </View>
       </ScrollView>
-      <View style={styles.footer}>{footer}</View>
+      <ScreenFooter>{footer}</ScreenFooter>
     </SafeScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   safetyButton: { position: 'absolute', top: spacing.sm, left: spacing.lg },
-  footer: { gap: spacing.sm, padding: spacing.lg },
 });

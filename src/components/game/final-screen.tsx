@@ -1,6 +1,6 @@
 import type { GameSnapshot } from '@charmade/contract/games';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import ChoiceButtons from '@/components/game/choice-buttons';
 import ChoiceOutcome from '@/components/game/choice-outcome';
@@ -12,11 +12,12 @@ import UserAvatar from '@/components/ui/user-avatar';
 import { useAccount } from '@/hooks/use-account';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
-import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { getMaxScore, getScoreVerdict } from '@/lib/game-text';
 import { spacing } from '@/theme/tokens';
 
 const PHOTO_BORDER_WIDTH = 4;
+// On a shorter screen, large photos would push the last round out of view.
+const MIN_WINDOW_HEIGHT_FOR_LARGE_PHOTOS = 760;
 
 export default function FinalScreen({
   game,
@@ -30,7 +31,7 @@ export default function FinalScreen({
   const { partner, score } = game;
   const { colors } = useAppTheme();
   const ownPhotoUrl = useAccount().data?.profile?.photos[0]?.thumbnailUrl;
-  const photoSize = useIsNarrowScreen() ? 48 : 88;
+  const photoSize = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_LARGE_PHOTOS ? 48 : 88;
   const maxScore = getMaxScore(game.roundCount);
   const isChoosing = game.phase === 'deciding' && !game.decision?.ownChoice;
   useAnnouncement(`You scored ${score} of ${maxScore} points together.`);

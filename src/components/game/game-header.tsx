@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import PhaseTimer from '@/components/game/phase-timer';
-import SafetyButton from '@/components/game/safety-button';
 import ScoreBar from '@/components/game/score-bar';
+import SafetyButton from '@/components/safety/safety-button';
 import AppText from '@/components/ui/app-text';
 import RoundIconButton from '@/components/ui/round-icon-button';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
@@ -28,7 +28,7 @@ export default function GameHeader({
     <View style={styles.header}>
       <View style={styles.row}>
         <RoundIconButton icon="close" label="Leave" variant="tonal" onPress={onLeavePress} />
-        <SafetyButton onPress={onSafetyPress} />
+        <SafetyButton variant="tonal" onPress={onSafetyPress} />
         <View style={styles.titles}>
           <AppText role="heading" variant="titleMedium" {...TITLE_PROPS}>
             {getPhaseTitle(game)}

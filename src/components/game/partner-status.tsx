@@ -11,6 +11,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useCall } from '@/hooks/use-call';
 import type { GameConnection } from '@/hooks/use-game-heartbeat';
+import { isLongName } from '@/lib/long-names';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 const RECONNECTING_TEXT = 'Reconnecting…';
@@ -47,7 +48,9 @@ export default function PartnerStatus({
     if (connectionStatus === 'failed' && (isPartnerCameraEnabled || isPartnerMicEnabled)) {
       return { text: "Video can't connect", action: { label: 'Retry', onPress: () => room.reconnect() } };
     }
-    if (!isPartnerCameraEnabled) return { text: `${partner.displayName}'s camera is off` };
+    if (!isPartnerCameraEnabled) {
+      return { text: `${isLongName(partner.displayName) ? 'Their' : `${partner.displayName}'s`} camera is off` };
+    }
     return connectionStatus === 'connecting' ? { text: 'Connecting video…' } : null;
   }
 

@@ -4,17 +4,19 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import CountdownText from '@/components/game/countdown-text';
 import PreviewCard from '@/components/game/preview-card';
-import SafetyButton from '@/components/game/safety-button';
+import SafetyButton from '@/components/safety/safety-button';
 import AppIcon, { type IconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import PillButton from '@/components/ui/pill-button';
 import RoundIconButton from '@/components/ui/round-icon-button';
 import SafeScreen from '@/components/ui/safe-screen';
+import ScreenFooter from '@/components/ui/screen-footer';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useGameCommand } from '@/hooks/use-game';
 import type { GameConnection } from '@/hooks/use-game-heartbeat';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
+import { isLongName } from '@/lib/long-names';
 import { radii, spacing } from '@/theme/tokens';
 
 function listRules(roundCount: number): { icon: IconName; text: string }[] {
@@ -28,6 +30,7 @@ function listRules(roundCount: number): { icon: IconName; text: string }[] {
 
 function getJoinStatus({ hasPartnerJoined, partner }: GameSnapshot, connection: GameConnection): string {
   if (connection === 'self_reconnecting') return 'Reconnecting…';
+  if (isLongName(partner.displayName)) return hasPartnerJoined ? "They've joined" : "They're getting ready";
   return `${partner.displayName} ${hasPartnerJoined ? 'has joined' : 'is getting ready'}`;
 }
 
@@ -76,7 +79,7 @@ export default function PreCall({
             </AppText>
           </View>
         </View>
-        <SafetyButton onPress={onSafetyPress} />
+        <SafetyButton variant="tonal" onPress={onSafetyPress} />
       </View>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <PreviewCard
@@ -92,7 +95,7 @@ export default function PreCall({
           </View>
         ))}
       </ScrollView>
-      <View style={styles.footer}>
+      <ScreenFooter>
         {game.origin === 'rush' && <CountdownText text="Starts when you both join." endsAt={game.phaseEndsAt} />}
         <PillButton
           label={hasJoined ? `Waiting for ${partner.displayName}…` : 'Join'}
@@ -100,7 +103,7 @@ export default function PreCall({
           isLoading={hasJoined || joinCommand.isPending}
           onPress={() => joinCommand.mutate({ gameId })}
         />
-      </View>
+      </ScreenFooter>
     </SafeScreen>
   );
 }
@@ -116,7 +119,6 @@ const styles = StyleSheet.create({
   },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   statusDot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   rule: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  footer: { gap: spacing.xs, padding: spacing.lg },
 });

@@ -35,18 +35,22 @@ export default function PreviewCard({ hasJoined, caption }: { hasJoined: boolean
       <OverlayChip text={caption} tone="accent" />
       <View style={styles.placeholder}>
         {!isCameraEnabled && height >= MIN_WINDOW_HEIGHT_FOR_PHOTO && <UserAvatar url={photoUrl} size={104} />}
-        {!isCameraEnabled && <AppText color="onSurfaceVariant">Your camera is off</AppText>}
+        {!isCameraEnabled && (
+          <AppText color="onSurfaceVariant" isCentered>
+            Your camera is off
+          </AppText>
+        )}
       </View>
       <View style={styles.toggles}>
         <View style={styles.toggle}>
           <DeviceToggle device="camera" size={CONTROL_HEIGHT} />
-          <AppText variant="bodyMedium" isCentered aria-hidden>
+          <AppText variant="bodyMedium" isCentered maxFontSizeMultiplier={1.3} aria-hidden>
             {isCameraEnabled ? 'Camera on' : 'Camera off'}
           </AppText>
         </View>
         <View style={styles.toggle}>
           <DeviceToggle device="mic" size={CONTROL_HEIGHT} />
-          <AppText variant="bodyMedium" isCentered aria-hidden>
+          <AppText variant="bodyMedium" isCentered maxFontSizeMultiplier={1.3} aria-hidden>
             {isMicEnabled ? 'Mic on' : 'Mic off'}
           </AppText>
         </View>
@@ -64,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
+    paddingVertical: spacing.sm,
   },
   toggles: { flexDirection: 'row' },
   toggle: { width: 104, alignItems: 'center', gap: spacing.xs },

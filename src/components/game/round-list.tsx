@@ -34,7 +34,7 @@ export default function RoundList({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.lg, padding: spacing.lg, borderRadius: radii.tile },
+  list: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.tile },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
 });

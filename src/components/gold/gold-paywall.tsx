@@ -14,7 +14,7 @@ import SkeletonBlock from '@/components/ui/skeleton-block';
 import { useHasGold } from '@/hooks/use-account';
 import { useGoldPlans, usePurchaseGold, useRestorePurchases } from '@/hooks/use-purchases';
 import { getErrorMessage } from '@/lib/request-error';
-import { CONTROL_HEIGHT, spacing } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 
 export default function GoldPaywall({ billing, header }: { billing: Billing; header: ReactNode }): ReactNode {
   const hasGold = useHasGold();
@@ -72,6 +72,6 @@ export default function GoldPaywall({ billing, header }: { billing: Billing; hea
 }
 
 const styles = StyleSheet.create({
-  plans: { gap: spacing.sm },
-  skeleton: { height: 3 * CONTROL_HEIGHT + 2 * spacing.sm },
+  plans: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  skeleton: { height: 98, borderRadius: radii.tile },
 });

@@ -6,31 +6,35 @@ import AppIcon, { type IconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import { useAccount } from '@/hooks/use-account';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { radii, spacing } from '@/theme/tokens';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
   { icon: 'eye-outline', text: 'See the names and profiles of your Sparks' },
   { icon: 'heart-multiple-outline', text: 'Unlimited likes, every day' },
-  { icon: 'advertisements-off', text: 'No ads' },
+  { icon: 'cancel', text: 'No ads' },
 ];
 
 /** The benefits of Gold, and until when the member has it. */
 export default function GoldSummary(): ReactNode {
   const { colors } = useAppTheme();
+  const isNarrow = useIsNarrowScreen();
   const goldUntil = useAccount().data?.goldUntil;
   return (
     <View style={[styles.card, { backgroundColor: colors.goldContainer }]}>
-      <AppIcon name="creation" color={colors.onGoldContainer} size={36} />
-      <View>
-        <AppText role="heading" variant="headlineLarge" color="onGoldContainer">
-          {goldUntil ? 'You have Gold' : 'Steal the show'}
-        </AppText>
-        {goldUntil ? <AppText color="onGoldContainer">Until {format(goldUntil, 'd MMMM yyyy')}</AppText> : null}
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <AppText role="heading" variant={isNarrow ? 'headlineSmall' : 'headlineLarge'} color="onGoldContainer">
+            {goldUntil ? 'You have Gold' : 'Steal the show'}
+          </AppText>
+          {goldUntil ? <AppText color="onGoldContainer">Until {format(goldUntil, 'd MMMM yyyy')}</AppText> : null}
+        </View>
+        <AppIcon name="creation" color={colors.onGoldContainer} size={32} />
       </View>
       {BENEFITS.map(({ icon, text }) => (
-        <View key={icon} style={styles.benefit}>
+        <View key={icon} style={styles.row}>
           <AppIcon name={icon} color={colors.onGoldContainer} />
-          <AppText variant="titleMedium" color="onGoldContainer" style={styles.benefitText}>
+          <AppText variant="titleMedium" color="onGoldContainer" style={styles.fill}>
             {text}
           </AppText>
         </View>
@@ -41,6 +45,6 @@ export default function GoldSummary(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.xl, borderRadius: radii.card },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  benefitText: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
 });

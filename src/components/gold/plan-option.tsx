@@ -6,7 +6,7 @@ import type { GoldPlan } from '@/adapters/billing';
 import AppIcon from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
-import { CONTROL_HEIGHT, PRESSED_OPACITY, radii, spacing } from '@/theme/tokens';
+import { PRESSED_OPACITY, radii, spacing } from '@/theme/tokens';
 
 const PLAN_NAMES: Record<GoldProductId, string> = {
   gold_1_week: '1 week',
@@ -41,7 +41,7 @@ export default function PlanOption({
         name={isSelected ? 'check-circle' : 'circle-outline'}
         color={isSelected ? colors.gold : colors.outline}
       />
-      <AppText variant="titleMedium" style={styles.name}>
+      <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.name}>
         {name}
       </AppText>
       <AppText variant="titleMedium">{plan.price}</AppText>
@@ -51,13 +51,13 @@ export default function PlanOption({
 
 const styles = StyleSheet.create({
   option: {
-    minHeight: CONTROL_HEIGHT,
-    flexDirection: 'row',
+    flexGrow: 1,
+    minWidth: '30%',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
     borderWidth: 2,
     borderRadius: radii.tile,
   },
-  name: { flex: 1 },
+  name: { marginTop: spacing.xs },
 });

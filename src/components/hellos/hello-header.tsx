@@ -2,6 +2,7 @@ import { HELLO_SECONDS, type HelloSnapshot } from '@charmade/contract/hellos';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import SafetyButton from '@/components/safety/safety-button';
 import AppText from '@/components/ui/app-text';
 import RoundIconButton from '@/components/ui/round-icon-button';
 import UserAvatar from '@/components/ui/user-avatar';
@@ -33,10 +34,15 @@ export default function HelloHeader({
         <RoundIconButton icon="close" label="Leave Hello" onPress={onLeave} />
         <UserAvatar url={hello.partner?.thumbnailUrl} size={40} />
         <View style={styles.names}>
-          <AppText role="heading" variant="titleMedium" numberOfLines={1}>
+          <AppText role="heading" variant="titleMedium" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {hello.partner?.displayName}
           </AppText>
-          <AppText variant="bodySmall" color={isConnected ? 'onSurfaceVariant' : 'error'} numberOfLines={1}>
+          <AppText
+            variant="bodySmall"
+            color={isConnected ? 'onSurfaceVariant' : 'error'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {isConnected ? '3-Minute Hello' : 'Reconnecting…'}
           </AppText>
         </View>
@@ -55,7 +61,7 @@ export default function HelloHeader({
             {countdown}
           </AppText>
         </View>
-        <RoundIconButton icon="shield-outline" label="Report or block" onPress={onOpenSafetyMenu} />
+        <SafetyButton onPress={onOpenSafetyMenu} />
       </View>
       <View style={{ backgroundColor: colors.outlineVariant }}>
         <View

@@ -4,13 +4,14 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import SafetyButton from '@/components/safety/safety-button';
 import type { IconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import CountdownRing from '@/components/ui/countdown-ring';
 import IconBadge from '@/components/ui/icon-badge';
 import PillButton from '@/components/ui/pill-button';
-import RoundIconButton from '@/components/ui/round-icon-button';
 import SafeScreen from '@/components/ui/safe-screen';
+import ScreenFooter from '@/components/ui/screen-footer';
 import ScreenHeader from '@/components/ui/screen-header';
 import UserAvatar from '@/components/ui/user-avatar';
 import { useAccount } from '@/hooks/use-account';
@@ -27,7 +28,7 @@ const RESULTS: Record<HelloResultKind, { icon?: IconName; title: string; message
     title: 'You said yes',
     message: "If it's mutual, you'll find them in Chats.\nNo need to wait here.",
   },
-  matched: { title: "It's a match, chat opened", message: 'You both said yes.\nPick up where you left off.' },
+  matched: { title: "It's a match,\nchat opened", message: 'You both said yes.\nPick up where you left off.' },
   not_matched: { icon: 'hand-wave-outline', title: 'Not this time', message: 'Thanks for saying hello.' },
   ended_early: { icon: 'hand-wave-outline', title: 'This Hello has ended', message: 'Thanks for saying hello.' },
   became_game: { icon: 'drama-masks', title: 'On to charades', message: 'This Hello turned into a game.' },
@@ -54,7 +55,7 @@ export default function HelloResult({
   return (
     <SafeScreen>
       <ScreenHeader>
-        <RoundIconButton icon="shield-outline" label="Report or block" onPress={onOpenSafetyMenu} />
+        <SafetyButton onPress={onOpenSafetyMenu} />
       </ScreenHeader>
       <ScrollView contentContainerStyle={styles.content}>
         {icon ? (
@@ -78,7 +79,7 @@ export default function HelloResult({
         </AppText>
         {kind === 'pending' && <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={CHOICE_SECONDS} />}
       </ScrollView>
-      <View style={styles.actions}>
+      <ScreenFooter style={styles.actions}>
         {kind === 'matched' ? (
           <>
             <PillButton label="Open chat" onPress={() => router.dismissTo(`/conversations/${hello.conversationId}`)} />
@@ -87,7 +88,7 @@ export default function HelloResult({
         ) : (
           <PillButton label="Done" variant={kind === 'pending' ? 'outlined' : 'primary'} onPress={goBack} />
         )}
-      </View>
+      </ScreenFooter>
     </SafeScreen>
   );
 }
@@ -97,5 +98,5 @@ const styles = StyleSheet.create({
   avatars: { flexDirection: 'row', justifyContent: 'center' },
   heart: { position: 'absolute', bottom: -spacing.sm, borderWidth: 4, borderRadius: radii.pill },
   avatar: { marginHorizontal: -spacing.md, borderWidth: 4 },
-  actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  actions: { paddingHorizontal: spacing.xl },
 });

@@ -9,6 +9,7 @@ import BottomSheet from '@/components/ui/bottom-sheet';
 import IconBadge from '@/components/ui/icon-badge';
 import UserAvatar from '@/components/ui/user-avatar';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { isLongName } from '@/lib/long-names';
 import { dismissInvite } from '@/stores/dismissed-invites';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -44,6 +45,7 @@ export default function InviteSheet({ invite }: { invite: Invite | null }): Reac
     <BottomSheet
       isVisible={invite !== null}
       label={`Invite from ${partner.displayName}`}
+      footer={<InviteAnswerButtons key={id} inviteId={id} />}
       onDismiss={() => dismissInvite(id)}
     >
       <View style={styles.header}>
@@ -55,13 +57,10 @@ export default function InviteSheet({ invite }: { invite: Invite | null }): Reac
         </View>
         <InviteCountdown expiresAt={expiresAt} />
       </View>
-      <AppText role="heading" variant="headlineMedium">
+      <AppText role="heading" variant={isLongName(partner.displayName) ? 'headlineSmall' : 'headlineMedium'}>
         {partner.displayName} {request}
       </AppText>
-      <AppText color="onSurfaceVariant" style={styles.explanation}>
-        {explanation}
-      </AppText>
-      <InviteAnswerButtons key={id} inviteId={id} />
+      <AppText color="onSurfaceVariant">{explanation}</AppText>
     </BottomSheet>
   );
 }
@@ -69,5 +68,4 @@ export default function InviteSheet({ invite }: { invite: Invite | null }): Reac
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
   badge: { position: 'absolute', end: -spacing.md, bottom: -spacing.xs, borderWidth: 3, borderRadius: radii.pill },
-  explanation: { marginBottom: spacing.sm },
 });

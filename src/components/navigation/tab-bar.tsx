@@ -22,7 +22,13 @@ export default function TabBar({ state, navigation, insets }: TabBarProps): Reac
   const { colors } = useAppTheme();
   const unreadCount = useUnreadCount();
   return (
-    <View role="tablist" style={[styles.bar, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: insets.bottom },
+      ]}
+    >
       {MAIN_TABS.map(({ routeName, title, icon, selectedIcon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const badgeCount = routeName === 'chats' ? unreadCount : 0;
@@ -53,7 +59,7 @@ export default function TabBar({ state, navigation, insets }: TabBarProps): Reac
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row' },
+  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   indicator: { width: 60, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   badge: { position: 'absolute', top: -spacing.xs, start: spacing.xxl },

@@ -49,7 +49,7 @@ export default function PolicyScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xl, padding: spacing.xl, paddingTop: spacing.sm },
+  content: { gap: spacing.xl, padding: spacing.xl, paddingTop: spacing.lg },
   section: { flexDirection: 'row', gap: spacing.lg },
   sectionText: { flex: 1, gap: spacing.xs },
 });

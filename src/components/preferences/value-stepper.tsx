@@ -37,6 +37,6 @@ export default function ValueStepper({ thumb, step }: { thumb: SliderThumb; step
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginStart: 'auto' },
   value: { minWidth: 56 },
 });

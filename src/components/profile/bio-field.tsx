@@ -1,14 +1,17 @@
 import { MAX_BIO_LENGTH } from '@charmade/contract/profiles';
 import { countCodePoints } from '@charmade/contract/text';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import TextField from '@/components/ui/text-field';
 import { useProfileField } from '@/hooks/use-profile-field';
 
+const MIN_INPUT_HEIGHT = 112;
+
 /** Has no `maxLength`, which counts UTF-16 units and would silently cut pasted text. */
 export default function BioField(): ReactNode {
   const { value, errorMessage, inputRef, setValue } = useProfileField('bio');
+  const { fontScale } = useWindowDimensions();
   const characterCount = countCodePoints(value.trim());
   return (
     <TextField
@@ -21,9 +24,7 @@ export default function BioField(): ReactNode {
       isInvalid={Boolean(errorMessage) || characterCount > MAX_BIO_LENGTH}
       multiline
       onChangeText={setValue}
-      style={styles.input}
+      style={{ minHeight: MIN_INPUT_HEIGHT * fontScale }}
     />
   );
 }
-
-const styles = StyleSheet.create({ input: { minHeight: 112 } });

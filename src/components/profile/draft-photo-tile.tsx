@@ -39,7 +39,7 @@ export default function DraftPhotoTile({
       {!photo.id && <UploadStatus photo={photo} />}
       {photoNumber === 1 && (
         <View style={styles.mainBadge}>
-          <AppText variant="labelMedium" style={styles.mainLabel}>
+          <AppText variant="labelMedium" maxFontSizeMultiplier={1.3} style={styles.mainLabel}>
             Main
           </AppText>
         </View>

@@ -16,9 +16,11 @@ import BottomSheet from '@/components/ui/bottom-sheet';
 import FormExitGuard from '@/components/ui/form-exit-guard';
 import FormScreen from '@/components/ui/form-screen';
 import PillButton from '@/components/ui/pill-button';
+import RoundIconButton from '@/components/ui/round-icon-button';
 import ScreenHeader from '@/components/ui/screen-header';
 import SubmitButton from '@/components/ui/submit-button';
 import { isUploading } from '@/hooks/use-draft-photos';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useSaveProfile } from '@/hooks/use-own-profile';
 import { toProfileInput, useProfileForm } from '@/hooks/use-profile-form';
 
@@ -28,6 +30,7 @@ export default function EditProfileForm({ profile }: { profile: OwnProfile }): R
   const photos = useWatch({ control: form.control, name: 'photos' });
   const { mutate: saveProfile, error, isPending, isSuccess } = useSaveProfile();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const isWaitingForUpload = photos.some(isUploading);
 
   function openPreview(): void {
@@ -40,7 +43,11 @@ export default function EditProfileForm({ profile }: { profile: OwnProfile }): R
       <FormScreen
         header={
           <ScreenHeader title="Edit profile" hasBackButton>
-            <PillButton label="Preview" variant="text" onPress={openPreview} />
+            {hasLargeText ? (
+              <RoundIconButton label="Preview" icon="eye-outline" onPress={openPreview} />
+            ) : (
+              <PillButton label="Preview" variant="text" onPress={openPreview} />
+            )}
           </ScreenHeader>
         }
         footer={

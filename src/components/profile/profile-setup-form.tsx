@@ -13,7 +13,7 @@ import { isUploading } from '@/hooks/use-draft-photos';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useCreateProfile } from '@/hooks/use-own-profile';
 import { toProfileInput, useSetupForm } from '@/hooks/use-profile-form';
-import { CONTROL_HEIGHT, spacing } from '@/theme/tokens';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 export default function ProfileSetupForm(): ReactNode {
   const form = useSetupForm();
@@ -49,9 +49,11 @@ export default function ProfileSetupForm(): ReactNode {
         key={stepIndex}
         header={
           <View style={styles.header}>
-            {stepIndex > 0 && (
-              <RoundIconButton icon="arrow-left" label="Back" onPress={() => openStep(stepIndex - 1)} />
-            )}
+            <View style={styles.backButtonSlot}>
+              {stepIndex > 0 && (
+                <RoundIconButton icon="arrow-left" label="Back" onPress={() => openStep(stepIndex - 1)} />
+              )}
+            </View>
             <StepProgress stepIndex={stepIndex} stepCount={SETUP_STEPS.length} />
             <AccountMenuButton />
           </View>
@@ -81,5 +83,6 @@ export default function ProfileSetupForm(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { minHeight: CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
+  backButtonSlot: { width: MIN_TOUCH_SIZE },
   introduction: { gap: spacing.sm, paddingBottom: spacing.xs },
 });

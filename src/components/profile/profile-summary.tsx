@@ -6,20 +6,25 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/app-text';
 import PillButton from '@/components/ui/pill-button';
 import UserAvatar from '@/components/ui/user-avatar';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useOwnAge } from '@/hooks/use-own-profile';
 import { formatNameAndAge } from '@/lib/candidate-text';
+import { isLongName } from '@/lib/long-names';
 import { spacing } from '@/theme/tokens';
 
 export default function ProfileSummary({ profile }: { profile: OwnProfile }): ReactNode {
   const router = useRouter();
+  const hasLargeText = useHasLargeText();
   const age = useOwnAge();
   const { displayName, city, photos } = profile;
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.summary, !hasLargeText && styles.row]}>
         <UserAvatar url={photos[0]?.thumbnailUrl} size={96} />
         <View style={styles.text}>
-          <AppText variant="headlineSmall">{formatNameAndAge({ displayName, age })}</AppText>
+          <AppText variant={isLongName(displayName) ? 'titleLarge' : 'headlineSmall'}>
+            {formatNameAndAge({ displayName, age })}
+          </AppText>
           <AppText color="onSurfaceVariant">{city.name}</AppText>
           {photos.length === 0 && (
             <AppText variant="titleSmall" color="error">
@@ -34,6 +39,7 @@ export default function ProfileSummary({ profile }: { profile: OwnProfile }): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1 },
+  summary: { gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flexShrink: 1 },
 });

@@ -48,7 +48,7 @@ export default function SessionBanner({ session, now }: { session: RushSession |
             color={mediaColors.accent}
             size={16}
           />
-          <AppText variant="labelLarge" style={styles.badgeText}>
+          <AppText variant="labelLarge" maxFontSizeMultiplier={1.3} style={styles.badgeText}>
             {badge}
           </AppText>
         </View>

@@ -1,17 +1,16 @@
 import type { RushLobby, RushSession } from '@charmade/contract/rush';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import RushOverview from '@/components/rush/rush-overview';
 import RushQueue from '@/components/rush/rush-queue';
 import EmptyState from '@/components/ui/empty-state';
 import ErrorText from '@/components/ui/error-text';
 import PillButton from '@/components/ui/pill-button';
+import ScreenFooter from '@/components/ui/screen-footer';
 import { useRemainingSeconds } from '@/hooks/use-remaining-seconds';
 import { useRushCheckIn, useRushCheckOut } from '@/hooks/use-rush';
 import { getErrorMessage } from '@/lib/request-error';
 import { showErrorToast } from '@/stores/toasts';
-import { spacing } from '@/theme/tokens';
 
 /** The lobby while `session` is open, or has just closed with the member in it. */
 export default function StartedSession({ lobby, session }: { lobby: RushLobby; session: RushSession }): ReactNode {
@@ -50,7 +49,7 @@ export default function StartedSession({ lobby, session }: { lobby: RushLobby; s
     <>
       <RushOverview lobby={lobby} />
       {session.state === 'open' && (
-        <View style={styles.footer}>
+        <ScreenFooter>
           <ErrorText message={checkIn.error && getErrorMessage(checkIn.error)} isCentered />
           <PillButton
             label={isPairing ? 'Check in' : 'Check-in has closed'}
@@ -59,12 +58,8 @@ export default function StartedSession({ lobby, session }: { lobby: RushLobby; s
             isLoading={checkIn.isPending}
             onPress={checkIn.mutate}
           />
-        </View>
+        </ScreenFooter>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import AppText from '@/components/ui/app-text';
 import EmptyState from '@/components/ui/empty-state';
@@ -45,6 +46,7 @@ export default function BlockedUserList({ onUnblock }: { onUnblock: (block: Bloc
       keyExtractor={(block) => block.userId}
       contentContainerStyle={styles.list}
       onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+      ItemSeparatorComponent={() => <Divider />}
       ListHeaderComponent={
         <AppText color="onSurfaceVariant" style={styles.description}>
           {"These people can't see you or contact you, and weren't told that you blocked them."}
@@ -72,9 +74,9 @@ export default function BlockedUserList({ onUnblock }: { onUnblock: (block: Bloc
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  list: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
   description: { marginBottom: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  rowText: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  rowText: { flexGrow: 1, flexShrink: 1 },
   skeletonRow: { height: CONTROL_HEIGHT, marginBottom: spacing.lg },
 });

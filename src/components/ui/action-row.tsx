@@ -4,6 +4,7 @@ import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import AppIcon, { type IconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { CONTROL_HEIGHT, spacing } from '@/theme/tokens';
 
 /** A tappable row of a `RowGroup`. */
@@ -28,6 +29,7 @@ export default function ActionRow({
   children?: ReactNode;
 } & Pick<PressableProps, 'role' | 'aria-checked'>): ReactNode {
   const { colors } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <Pressable
       role="button"
@@ -37,7 +39,7 @@ export default function ActionRow({
       style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.surfaceVariant }]}
       {...accessibilityProps}
     >
-      <AppIcon name={icon} color={isDestructive ? colors.error : colors.primary} />
+      {!hasLargeText && <AppIcon name={icon} color={isDestructive ? colors.error : colors.primary} />}
       <View style={styles.text}>
         <AppText variant="titleMedium" color={isDestructive ? 'error' : 'onSurface'}>
           {title}

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,6 +17,7 @@ export default function BottomSheet({
   isVisible,
   label,
   hasFieldAtEnd = false,
+  footer,
   onDismiss,
   children,
 }: {
@@ -25,12 +26,15 @@ export default function BottomSheet({
   label: string;
   /** Scrolls to the end when the keyboard opens, which would otherwise cover that field. */
   hasFieldAtEnd?: boolean;
+  /** Actions that stay in reach while the content scrolls. */
+  footer?: ReactNode;
   /** Called for a tap outside and for Android's back button. */
   onDismiss: () => void;
   children: ReactNode;
 }): ReactNode {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const durationMs = useReducedMotion() ? 1 : SLIDE_DURATION_MS;
   const sheetId = useId();
   const isFirstInQueue = useSheetStore(({ sheetIds }) => sheetIds[0] === sheetId);
@@ -56,6 +60,9 @@ export default function BottomSheet({
       isVisible={shouldShow && isFirstInQueue}
       aria-label={label}
       statusBarTranslucent
+      // The library sizes the backdrop once, and would miss an unfolded phone or a resized window.
+      deviceWidth={width}
+      deviceHeight={height}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
@@ -92,6 +99,7 @@ export default function BottomSheet({
           >
             {children}
           </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </ReactNativeModal>
@@ -104,4 +112,5 @@ const styles = StyleSheet.create({
   keyboardArea: { flex: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   content: { gap: spacing.md, padding: spacing.xl },
+  footer: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
@@ -6,6 +7,7 @@ import ErrorText from '@/components/ui/error-text';
 import IconBadge from '@/components/ui/icon-badge';
 import PillButton from '@/components/ui/pill-button';
 import { getErrorMessage, hasErrorCode } from '@/lib/request-error';
+import { spacing } from '@/theme/tokens';
 
 // A longer title, such as one with a long name, would break inside a word on a small phone.
 const MAX_LARGE_TITLE_LENGTH = 24;
@@ -41,7 +43,9 @@ export default function ConfirmPrompt({
       <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'headlineSmall' : 'headlineLarge'}>
         {title}
       </AppText>
-      <AppText color="onSurfaceVariant">{message}</AppText>
+      <AppText color="onSurfaceVariant" style={styles.message}>
+        {message}
+      </AppText>
       <ErrorText message={error && getErrorMessage(error)} />
       <PillButton
         label={hasErrorCode(error, 'no_connection') ? 'Retry' : confirmLabel}
@@ -53,3 +57,5 @@ export default function ConfirmPrompt({
     </>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginBottom: spacing.sm } });

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import SafeScreen from '@/components/ui/safe-screen';
-import { useAppTheme } from '@/hooks/use-app-theme';
+import ScreenFooter from '@/components/ui/screen-footer';
 import { spacing } from '@/theme/tokens';
 
 /** A scrolling screen whose main action stays at the bottom. The focused field and the footer clear the keyboard. */
@@ -17,7 +17,6 @@ export default function FormScreen({
   footer?: ReactNode;
   children: ReactNode;
 }): ReactNode {
-  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -32,12 +31,12 @@ export default function FormScreen({
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
+          <ScreenFooter
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[styles.footer, { backgroundColor: colors.background }]}
+            style={styles.footer}
           >
             {footer}
-          </View>
+          </ScreenFooter>
         </KeyboardStickyView>
       ) : null}
     </SafeScreen>
@@ -46,5 +45,5 @@ export default function FormScreen({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  footer: { paddingHorizontal: spacing.xl },
 });

@@ -5,7 +5,7 @@ import AppIcon, { type IconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import type { ColorRole } from '@/theme/colors';
-import { CONTROL_HEIGHT, DISABLED_OPACITY, MIN_TOUCH_SIZE, PRESSED_OPACITY, radii, spacing } from '@/theme/tokens';
+import { CONTROL_HEIGHT, DISABLED_OPACITY, MIN_TOUCH_SIZE, PRESSED_OPACITY, spacing } from '@/theme/tokens';
 
 type Variant = 'primary' | 'gold' | 'danger' | 'outlined' | 'text';
 
@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    // A pill at one line. A label that wraps keeps these corners, so it stays inside the fill.
+    borderRadius: CONTROL_HEIGHT / 2,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
   label: { flexShrink: 1 },

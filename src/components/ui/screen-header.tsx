@@ -22,7 +22,7 @@ export default function ScreenHeader({
       {hasBackButton && <RoundIconButton icon="arrow-left" label="Back" onPress={goBack} />}
       <View style={styles.title}>
         {title ? (
-          <AppText role="heading" variant="headlineSmall" numberOfLines={2}>
+          <AppText role="heading" variant="headlineSmall" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
         ) : null}

@@ -12,6 +12,7 @@ export default function TextField({
   hint,
   errorMessage,
   isInvalid = Boolean(errorMessage),
+  maxFontSizeMultiplier = 2,
   containerStyle,
   style,
   onFocus,
@@ -35,7 +36,12 @@ export default function TextField({
   return (
     <View style={[styles.field, containerStyle]}>
       {!isLabelHidden && (
-        <AppText variant="bodyMedium" color="onSurfaceVariant" aria-hidden>
+        <AppText
+          variant="bodyMedium"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          aria-hidden
+        >
           {label}
         </AppText>
       )}
@@ -45,7 +51,7 @@ export default function TextField({
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -59,7 +65,7 @@ export default function TextField({
           inputProps.multiline && styles.multiline,
           {
             color: colors.onSurface,
-            backgroundColor: colors.surface,
+            backgroundColor: inputProps.readOnly ? colors.surfaceVariant : colors.surface,
             borderColor: isInvalid ? colors.error : validBorderColor,
           },
           style,

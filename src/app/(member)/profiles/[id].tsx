@@ -6,8 +6,8 @@ import LoadFallback from '@/components/discovery/load-fallback';
 import ProfileActions from '@/components/discovery/profile-actions';
 import ProfileDetails from '@/components/discovery/profile-details';
 import HelloRequestButton from '@/components/hellos/hello-request-button';
+import SafetyButton from '@/components/safety/safety-button';
 import SafetySheet from '@/components/safety/safety-sheet';
-import RoundIconButton from '@/components/ui/round-icon-button';
 import SafeScreen from '@/components/ui/safe-screen';
 import ScreenHeader from '@/components/ui/screen-header';
 import { useUserProfile } from '@/hooks/use-candidates';
@@ -25,9 +25,7 @@ export default function UserProfileScreen(): ReactNode {
   return (
     <SafeScreen>
       <ScreenHeader hasBackButton>
-        {profile && (
-          <RoundIconButton icon="shield-outline" label="Block or report" onPress={() => setIsSafetySheetOpen(true)} />
-        )}
+        {profile && <SafetyButton onPress={() => setIsSafetySheetOpen(true)} />}
       </ScreenHeader>
       {profile && !isUnavailableError(error) ? (
         <>

@@ -60,4 +60,6 @@ export default function SettingsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg, padding: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+});
