@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
+import { deleteStaff, upsertStaff } from '../repositories/staff';
 import { startPeerServer } from '../../../test/peer-server';
 import { setUpTestServer } from '../../../test/server-suite';
 import { requestSignInCode } from '../../../test/sessions';
 import { type AdminClient, createAdminClient, signInTestStaff } from '../../../test/staff';
 import { createTestUser } from '../../../test/users';
-import { deleteStaff, upsertStaff } from '../repositories/staff';
 
 const EMAIL = 'moderator@charmade.test';
 
@@ -53,6 +53,16 @@ describe('the guard', () => {
 
     expect(refusedRoutes).toContain('GET /reports');
     expect(refusedRoutes).toEqual(moderatorRoutes);
+  });
+
+  it('refuses a moderator on every route of the Rush schedule', async () => {
+    const moderator = await signInTestStaff(server, 'moderator');
+    const schedulerRoutes = adminRoutes.filter((route) => route.includes('/rush'));
+
+    const refusedRoutes = await filterRoutes(moderator, schedulerRoutes, ({ status }) => status === 403);
+
+    expect(refusedRoutes).toContain('POST /rush/:id/cancel');
+    expect(refusedRoutes).toEqual(schedulerRoutes);
   });
 
   it("does not accept a member's access token", async () => {
