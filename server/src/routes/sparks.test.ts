@@ -36,6 +36,12 @@ describe('GET /sparks', () => {
     expect(page.items[0].sender).toEqual({ id: sender.id, displayName: 'Maya Silva' });
   });
 
+  it('withholds the sender once Gold has lapsed', async () => {
+    const { page } = await createSpark({ goldUntil: server.clock.now() });
+
+    expect(page.items[0].sender).toBeNull();
+  });
+
   it('pages through all Sparks, newest first', async () => {
     const viewer = await createTestUser(server, GOLD_OPTIONS);
     const senders = await createTestCandidates(server, 22);
