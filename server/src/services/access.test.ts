@@ -90,6 +90,23 @@ describe.each(CALLERS)('a caller with $name', (caller) => {
   });
 });
 
+describe('an adult without a profile', () => {
+  it.each([
+    ['GET', '/candidates'],
+    ['GET', '/profiles/:id'],
+    ['PUT', '/likes/:id'],
+    ['GET', '/sparks'],
+    ['POST', '/invites'],
+    ['PUT', '/rush/sessions/:id/check-in'],
+  ] as const)('is refused %s %s', async (method, path) => {
+    const user = await createTestUser(server, { hasProfile: false });
+
+    const reply = await user.sendRequest(method, path.replace(':id', randomUUID()));
+
+    expect(reply).toMatchObject({ status: 403, body: { code: 'profile_required' } });
+  });
+});
+
 describe('a socket that is already open', () => {
   it.each(CALLERS.filter(({ account }) => account?.status))('has every event refused once $name', async (caller) => {
     const socket = await (await createTestUser(server)).connectSocket();
