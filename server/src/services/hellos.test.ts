@@ -113,6 +113,31 @@ describe('an early end', () => {
   });
 });
 
+describe('a matched Hello, after a block', () => {
+  async function matchAndBlock(): Promise<{ blockedUser: TestUser; helloId: string }> {
+    const { firstUser, secondUser, firstSocket, secondSocket, helloId } = await startStrangerHello(server);
+    await sendHelloText(firstSocket, helloId, 'Hi');
+    await server.advanceClock(180);
+    for (const socket of [firstSocket, secondSocket]) {
+      await socket.sendEvent('hello:submit-choice', { helloId, choice: 'yes' });
+    }
+    await firstUser.sendRequest('PUT', `/blocks/${secondUser.id}`);
+    return { blockedUser: secondUser, helloId };
+  }
+
+  it('withholds the partner', async () => {
+    const { blockedUser, helloId } = await matchAndBlock();
+
+    expect(await getSnapshot(blockedUser, helloId)).toMatchObject({ state: 'matched', partner: null });
+  });
+
+  it('lists no messages', async () => {
+    const { blockedUser, helloId } = await matchAndBlock();
+
+    expect((await blockedUser.sendRequest('GET', `/hellos/${helloId}/messages`)).body.items).toEqual([]);
+  });
+});
+
 describe('turning a Hello into a game', () => {
   async function finishGameFromHello(secondChoice: Choice): Promise<TestUser> {
     const { firstUser, firstSocket, secondUser, helloId } = await startStrangerHello(server);
