@@ -85,6 +85,15 @@ describe('an ended conversation', () => {
     ]);
   });
 
+  it('stays ended when a ban is lifted', async () => {
+    const { firstUser, secondUser, conversationId } = await createMatchedPair(server);
+    await setAccountStatus(server, firstUser.id, 'banned');
+
+    await setAccountStatus(server, firstUser.id, 'active');
+
+    expect((await secondUser.sendRequest('GET', `/conversations/${conversationId}`)).body.state).toBe('ended');
+  });
+
   it('returns with its unread messages when a suspension is lifted', async () => {
     const { firstUser, secondUser, conversationId } = await createMatchedPair(server);
     await sendTestMessage(server, firstUser, conversationId, 'Hi');
