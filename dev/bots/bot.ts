@@ -9,11 +9,11 @@ import { RequestError } from '@/lib/request-error';
 import { type ApiClient, createApiClient } from '@/repositories/api-client';
 import { createSocketClient, type SocketClient } from '@/repositories/socket-client';
 
-import type { SeededUser } from '../seed/seed-database';
 import appConfig from '../../app.json';
 import type { ServiceContext } from '../../server/src/services/context';
 import { createSession } from '../../server/src/services/sessions';
 import { MemoryStorage } from '../../test/fakes/memory-storage';
+import type { SeededUser } from '../seed/seed-database';
 
 export interface BotOptions {
   context: ServiceContext;

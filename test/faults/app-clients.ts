@@ -5,10 +5,10 @@ import { createServerTransport } from '@/adapters/server-transport';
 import type { SocketClient } from '@/repositories/socket-client';
 
 import { LOOPBACK_HOST } from './processes';
+import appConfig from '../../app.json';
 import { createAppSocket } from '../app-socket';
 import { sendRequest } from '../http';
 import type { TestUser } from '../users';
-import appConfig from '../../app.json';
 
 export interface PlayerClient {
   socket: SocketClient;

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { deleteStaff, upsertStaff } from '../repositories/staff';
 import { startPeerServer } from '../../../test/peer-server';
 import { setUpTestServer } from '../../../test/server-suite';
 import { requestSignInCode } from '../../../test/sessions';
 import { type AdminClient, createAdminClient, signInTestStaff } from '../../../test/staff';
 import { createTestUser } from '../../../test/users';
+import { deleteStaff, upsertStaff } from '../repositories/staff';
 
 const EMAIL = 'moderator@charmade.test';
 

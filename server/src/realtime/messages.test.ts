@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { executeStatement, runInTransaction, type Transaction } from '../repositories/database';
-import { lockUsers } from '../repositories/users';
 import { waitForLockWaiters } from '../../../test/locks';
 import { createMatchedPair } from '../../../test/matches';
 import { listAllMessages, pauseTestConversation, sendTestMessage } from '../../../test/messages';
@@ -12,6 +10,8 @@ import { fetchPhotoStatus, uploadTestPhoto } from '../../../test/photos';
 import { setUpTestServer } from '../../../test/server-suite';
 import { connectTestSocket } from '../../../test/sockets';
 import { createTestUser } from '../../../test/users';
+import { executeStatement, runInTransaction, type Transaction } from '../repositories/database';
+import { lockUsers } from '../repositories/users';
 
 const server = await setUpTestServer();
 

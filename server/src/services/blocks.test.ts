@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { runInTransaction } from '../repositories/database';
-import { lockUsers } from '../repositories/users';
 import { sendTestLike } from '../../../test/discovery';
 import { waitForLockWaiters } from '../../../test/locks';
 import { createMatchedPair } from '../../../test/matches';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser, type TestUser } from '../../../test/users';
+import { runInTransaction } from '../repositories/database';
+import { lockUsers } from '../repositories/users';
 
 const server = await setUpTestServer();
 

@@ -3,13 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { eraseMistakenLock } from './account-erasure';
 import { removeFromDenylist } from './account-status';
 import { findUserIdByEmail } from './denylist';
-import { runInTransaction } from '../repositories/database';
 import { setAccountStatus } from '../../../test/account-status';
 import { findTablesContaining } from '../../../test/database-search';
 import { createTestReport } from '../../../test/reports';
 import { setUpTestServer } from '../../../test/server-suite';
 import { getStatusAfterSignIn, signInByEmail } from '../../../test/sessions';
 import { createTestUser, type TestUser } from '../../../test/users';
+import { runInTransaction } from '../repositories/database';
 
 const MINOR_DATE = '2009-01-20';
 const EIGHTEENTH_BIRTHDAY = '2027-01-20T00:00:00Z';
