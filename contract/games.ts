@@ -13,6 +13,10 @@ export const MAX_ROUND_POINTS = 20;
 export const MAX_GUESS_LENGTH = 100;
 export const HEARTBEAT_INTERVAL_MS = 2_000;
 
+export function getMaxScore(roundCount: number): number {
+  return roundCount * MAX_ROUND_POINTS;
+}
+
 const gameOriginSchema = z.enum(['match', 'chat', 'hello', 'rush']);
 export type GameOrigin = z.infer<typeof gameOriginSchema>;
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { ADULT_AGE } from './age';
 import { genderSchema } from './profiles';
 
-export const MIN_PREFERRED_AGE = 18;
+export const MIN_PREFERRED_AGE = ADULT_AGE;
 export const MAX_PREFERRED_AGE = 99;
 export const MIN_DISTANCE_KM = 5;
 export const MAX_DISTANCE_KM = 300;

@@ -1,11 +1,7 @@
-import { type GameSnapshot, MAX_ROUND_POINTS, type RoundResult } from '@charmade/contract/games';
+import type { GameSnapshot, RoundResult } from '@charmade/contract/games';
 
 function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-export function getMaxScore(roundCount: number): number {
-  return roundCount * MAX_ROUND_POINTS;
 }
 
 export function getPhaseTitle({ phase, role }: GameSnapshot): string {

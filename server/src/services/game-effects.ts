@@ -1,4 +1,4 @@
-import { MAX_ROUND_POINTS } from '@charmade/contract/games';
+import { getMaxScore } from '@charmade/contract/games';
 
 import type { ServiceContext } from './context';
 import { moveHelloMessages } from './conversations';
@@ -55,7 +55,7 @@ async function resolveChoices(context: ServiceContext, db: Transaction, game: Ga
   if (conversationId && isMutualYes(state.choices)) {
     const helloId = await findReplacedHelloId(db, game.id);
     if (helloId) await moveHelloMessages(context, db, helloId, conversationId);
-    const maxScore = state.rounds.length * MAX_ROUND_POINTS;
+    const maxScore = getMaxScore(state.rounds.length);
     await addSystemMessage(context, db, conversationId, { type: 'game_score', score: calculateScore(state), maxScore });
   }
   return { ...game, conversationId };

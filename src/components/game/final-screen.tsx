@@ -1,4 +1,4 @@
-import type { GameSnapshot } from '@charmade/contract/games';
+import { getMaxScore, type GameSnapshot } from '@charmade/contract/games';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import UserAvatar from '@/components/ui/user-avatar';
 import { useAccount } from '@/hooks/use-account';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
-import { getMaxScore, getScoreVerdict } from '@/lib/game-text';
+import { getScoreVerdict } from '@/lib/game-text';
 import { spacing } from '@/theme/tokens';
 
 const PHOTO_BORDER_WIDTH = 4;

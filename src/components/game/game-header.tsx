@@ -1,4 +1,4 @@
-import type { GameSnapshot } from '@charmade/contract/games';
+import { getMaxScore, type GameSnapshot } from '@charmade/contract/games';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import SafetyButton from '@/components/safety/safety-button';
 import AppText from '@/components/ui/app-text';
 import RoundIconButton from '@/components/ui/round-icon-button';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
-import { formatProgress, getMaxScore, getPhaseTitle } from '@/lib/game-text';
+import { formatProgress, getPhaseTitle } from '@/lib/game-text';
 import { mediaColors, spacing } from '@/theme/tokens';
 
 // The titles share their row with three controls, and must leave room for the video.
