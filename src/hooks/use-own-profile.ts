@@ -20,6 +20,10 @@ export function useOwnAge(): number {
   return calculateAge(account.dateOfBirth, formatISO(dataUpdatedAt, { representation: 'date' }));
 }
 
+export function useOwnThumbnailUrl(): string | undefined {
+  return useAccount().data?.profile?.photos[0]?.thumbnailUrl;
+}
+
 export function useCreateProfile(): UseMutationResult<Account, Error, { profile: ProfileInput; genders: Gender[] }> {
   const { api, queryClient } = useAppServices();
   return useMutation({

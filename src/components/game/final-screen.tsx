@@ -9,9 +9,9 @@ import RoundList from '@/components/game/round-list';
 import ScaleIn from '@/components/game/scale-in';
 import AppText from '@/components/ui/app-text';
 import UserAvatar from '@/components/ui/user-avatar';
-import { useAccount } from '@/hooks/use-account';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useOwnThumbnailUrl } from '@/hooks/use-own-profile';
 import { getScoreVerdict } from '@/lib/game-text';
 import { spacing } from '@/theme/tokens';
 
@@ -30,7 +30,7 @@ export default function FinalScreen({
 }): ReactNode {
   const { partner, score } = game;
   const { colors } = useAppTheme();
-  const ownPhotoUrl = useAccount().data?.profile?.photos[0]?.thumbnailUrl;
+  const ownPhotoUrl = useOwnThumbnailUrl();
   const photoSize = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_LARGE_PHOTOS ? 48 : 88;
   const maxScore = getMaxScore(game.roundCount);
   const isChoosing = game.phase === 'deciding' && !game.decision?.ownChoice;

@@ -7,10 +7,10 @@ import OverlayChip from '@/components/game/overlay-chip';
 import AppText from '@/components/ui/app-text';
 import MediaScrim from '@/components/ui/media-scrim';
 import UserAvatar from '@/components/ui/user-avatar';
-import { useAccount } from '@/hooks/use-account';
 import { useAppServices } from '@/hooks/use-app-services';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useCall, useIsDeviceEnabled } from '@/hooks/use-call';
+import { useOwnThumbnailUrl } from '@/hooks/use-own-profile';
 import { CONTROL_HEIGHT, radii, spacing } from '@/theme/tokens';
 
 // On a shorter screen the photo would push the rules out of view.
@@ -25,7 +25,7 @@ export default function PreviewCard({ hasJoined, caption }: { hasJoined: boolean
   const localStream = useStore(room.store, (state) => state.localStream);
   const isCameraEnabled = useIsDeviceEnabled('camera');
   const isMicEnabled = useIsDeviceEnabled('mic');
-  const photoUrl = useAccount().data?.profile?.photos[0]?.thumbnailUrl;
+  const photoUrl = useOwnThumbnailUrl();
 
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>

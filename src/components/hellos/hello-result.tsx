@@ -14,10 +14,10 @@ import SafeScreen from '@/components/ui/safe-screen';
 import ScreenFooter from '@/components/ui/screen-footer';
 import ScreenHeader from '@/components/ui/screen-header';
 import UserAvatar from '@/components/ui/user-avatar';
-import { useAccount } from '@/hooks/use-account';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useOwnThumbnailUrl } from '@/hooks/use-own-profile';
 import { useRemainingSeconds } from '@/hooks/use-remaining-seconds';
 import type { HelloResultKind } from '@/lib/hellos';
 import { radii, spacing } from '@/theme/tokens';
@@ -46,7 +46,7 @@ export default function HelloResult({
   const router = useRouter();
   const goBack = useGoBack();
   const { colors } = useAppTheme();
-  const ownPhoto = useAccount().data?.profile?.photos[0];
+  const ownPhotoUrl = useOwnThumbnailUrl();
   const remainingSeconds = useRemainingSeconds(hello.stateEndsAt);
   const { icon, title, message } = RESULTS[kind];
   const avatarStyle = [styles.avatar, { borderColor: colors.background }];
@@ -62,7 +62,7 @@ export default function HelloResult({
           <IconBadge icon={icon} size={96} />
         ) : (
           <View style={styles.avatars}>
-            <UserAvatar url={ownPhoto?.thumbnailUrl} size={120} style={avatarStyle} />
+            <UserAvatar url={ownPhotoUrl} size={120} style={avatarStyle} />
             <UserAvatar url={hello.partner?.thumbnailUrl} size={120} style={avatarStyle} />
             {kind === 'matched' && (
               <View style={[styles.heart, { borderColor: colors.background }]}>

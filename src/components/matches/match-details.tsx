@@ -8,13 +8,13 @@ import InviteStatus from '@/components/invites/invite-status';
 import MatchPhotos from '@/components/matches/match-photos';
 import AppText from '@/components/ui/app-text';
 import PillButton from '@/components/ui/pill-button';
-import { useAccount } from '@/hooks/use-account';
+import { useOwnThumbnailUrl } from '@/hooks/use-own-profile';
 import { spacing } from '@/theme/tokens';
 
 export default function MatchDetails({ match }: { match: Match }): ReactNode {
   const { conversationId, partner } = match;
   const router = useRouter();
-  const ownPhotoUrl = useAccount().data?.profile?.photos[0]?.thumbnailUrl;
+  const ownPhotoUrl = useOwnThumbnailUrl();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View style={styles.summary}>

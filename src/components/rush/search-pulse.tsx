@@ -10,8 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import UserAvatar from '@/components/ui/user-avatar';
-import { useAccount } from '@/hooks/use-account';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useOwnThumbnailUrl } from '@/hooks/use-own-profile';
 import { radii } from '@/theme/tokens';
 
 const CYCLE_DURATION_MS = 3_600;
@@ -34,7 +34,7 @@ function PulseRing({ cycle, offset }: { cycle: SharedValue<number>; offset: numb
 export default function SearchPulse(): ReactNode {
   const { colors } = useAppTheme();
   const size = useWindowDimensions().height * SIZE_TO_WINDOW_HEIGHT;
-  const photoUrl = useAccount().data?.profile?.photos[0]?.thumbnailUrl;
+  const photoUrl = useOwnThumbnailUrl();
   const cycle = useSharedValue(0);
 
   useEffect(() => {
