@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import DeleteAccountSheet from '@/components/accounts/delete-account-sheet';
 import SupportContact from '@/components/accounts/support-contact';
-import type { IconName } from '@/components/ui/app-icon';
+import type { AppIconName } from '@/components/ui/app-icon';
 import EmptyState from '@/components/ui/empty-state';
 import PillButton from '@/components/ui/pill-button';
 import SafeScreen from '@/components/ui/safe-screen';
@@ -14,7 +14,7 @@ import { useSignOut } from '@/hooks/use-sign-out';
 import { useSessionStore } from '@/stores/session';
 import { spacing } from '@/theme/tokens';
 
-const NOTICES: Record<BlockedStatus, { icon: IconName; title: string; message: string }> = {
+const NOTICES: Record<BlockedStatus, { icon: AppIconName; title: string; message: string }> = {
   underage_locked: {
     icon: 'hand-heart-outline',
     title: 'Charmade is for adults',

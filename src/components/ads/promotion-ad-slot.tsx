@@ -4,7 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { AdSlot } from '@/adapters/ad-slot';
-import AppIcon, { type IconName } from '@/components/ui/app-icon';
+import AppIcon, { type AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useRushLobby } from '@/hooks/use-rush';
@@ -13,7 +13,7 @@ import type { ColorRole } from '@/theme/colors';
 import { PRESSED_OPACITY, radii, spacing } from '@/theme/tokens';
 
 interface Promotion {
-  icon: IconName;
+  icon: AppIconName;
   color: ColorRole;
   title: string;
   text: string;

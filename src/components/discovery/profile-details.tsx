@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import InterestTags from '@/components/discovery/interest-tags';
 import PhotoPager from '@/components/discovery/photo-pager';
-import AppIcon, { type IconName } from '@/components/ui/app-icon';
+import AppIcon, { type AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useSharedInterests } from '@/hooks/use-shared-interests';
@@ -22,7 +22,7 @@ export default function ProfileDetails({ profile, children }: { profile: Candida
   const { height } = useWindowDimensions();
   const sharedInterestCount = useSharedInterests(profile.interests).length;
 
-  function renderFact(icon: IconName, text: string): ReactNode {
+  function renderFact(icon: AppIconName, text: string): ReactNode {
     return (
       <View style={styles.fact}>
         <AppIcon name={icon} color={colors.onSurfaceVariant} size={18} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import AppIcon, { type IconName } from '@/components/ui/app-icon';
+import AppIcon, { type AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { radii, spacing } from '@/theme/tokens';
@@ -22,7 +22,7 @@ export default function OverlayChip({
 }: {
   text: string;
   tone?: keyof typeof TONE_COLORS;
-  icon?: IconName;
+  icon?: AppIconName;
   isLarge?: boolean;
   isBusy?: boolean;
 }): ReactNode {

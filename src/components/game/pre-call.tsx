@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import CountdownText from '@/components/game/countdown-text';
 import PreviewCard from '@/components/game/preview-card';
 import SafetyButton from '@/components/safety/safety-button';
-import AppIcon, { type IconName } from '@/components/ui/app-icon';
+import AppIcon, { type AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import PillButton from '@/components/ui/pill-button';
 import RoundIconButton from '@/components/ui/round-icon-button';
@@ -19,7 +19,7 @@ import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { isLongName } from '@/lib/long-names';
 import { radii, spacing } from '@/theme/tokens';
 
-function listRules(roundCount: number): { icon: IconName; text: string }[] {
+function listRules(roundCount: number): { icon: AppIconName; text: string }[] {
   const rounds = roundCount === GAME_ROUND_COUNT ? 'Four rounds' : 'Two rounds';
   return [
     { icon: 'drama-masks', text: 'Take turns acting out a clue. No talking!' },

@@ -2,14 +2,14 @@ import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppIcon, { type IconName } from '@/components/ui/app-icon';
+import AppIcon, { type AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import { useAccount } from '@/hooks/use-account';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { radii, spacing } from '@/theme/tokens';
 
-const BENEFITS: { icon: IconName; text: string }[] = [
+const BENEFITS: { icon: AppIconName; text: string }[] = [
   { icon: 'eye-outline', text: 'See the names and profiles of your Sparks' },
   { icon: 'heart-multiple-outline', text: 'Unlimited likes, every day' },
   { icon: 'cancel', text: 'No ads' },

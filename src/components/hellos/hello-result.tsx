@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import SafetyButton from '@/components/safety/safety-button';
-import type { IconName } from '@/components/ui/app-icon';
+import type { AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import CountdownRing from '@/components/ui/countdown-ring';
 import IconBadge from '@/components/ui/icon-badge';
@@ -23,7 +23,7 @@ import type { HelloResultKind } from '@/lib/hellos';
 import { radii, spacing } from '@/theme/tokens';
 
 /** A result without an icon shows the pair's photos. */
-const RESULTS: Record<HelloResultKind, { icon?: IconName; title: string; message: string }> = {
+const RESULTS: Record<HelloResultKind, { icon?: AppIconName; title: string; message: string }> = {
   pending: {
     title: 'You said yes',
     message: "If it's mutual, you'll find them in Chats.\nNo need to wait here.",

@@ -2,7 +2,7 @@ import type { Tabs } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import AppIcon, { type IconName } from '@/components/ui/app-icon';
+import AppIcon, { type AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import CountBadge from '@/components/ui/count-badge';
 import { useAppTheme } from '@/hooks/use-app-theme';
@@ -11,7 +11,7 @@ import { PRESSED_OPACITY, radii, spacing } from '@/theme/tokens';
 
 type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
 
-const MAIN_TABS: { routeName: string; title: string; icon: IconName; selectedIcon: IconName }[] = [
+const MAIN_TABS: { routeName: string; title: string; icon: AppIconName; selectedIcon: AppIconName }[] = [
   { routeName: 'index', title: 'Discover', icon: 'cards-outline', selectedIcon: 'cards' },
   { routeName: 'rush', title: 'Rush', icon: 'lightning-bolt-outline', selectedIcon: 'lightning-bolt' },
   { routeName: 'chats', title: 'Chats', icon: 'chat-outline', selectedIcon: 'chat' },

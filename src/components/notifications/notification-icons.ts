@@ -1,8 +1,8 @@
 import type { AppNotification } from '@charmade/contract/notifications';
 
-import type { IconName } from '@/components/ui/app-icon';
+import type { AppIconName } from '@/components/ui/app-icon';
 
-export const NOTIFICATION_ICONS: Record<AppNotification['category'], IconName> = {
+export const NOTIFICATION_ICONS: Record<AppNotification['category'], AppIconName> = {
   matches: 'heart-outline',
   messages: 'chat-outline',
   invites: 'drama-masks',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import SupportContact from '@/components/accounts/support-contact';
-import type { IconName } from '@/components/ui/app-icon';
+import type { AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import IconBadge from '@/components/ui/icon-badge';
 import SafeScreen from '@/components/ui/safe-screen';
@@ -10,7 +10,7 @@ import ScreenHeader from '@/components/ui/screen-header';
 import { spacing } from '@/theme/tokens';
 
 export interface PolicySection {
-  icon: IconName;
+  icon: AppIconName;
   title: string;
   text: string;
 }

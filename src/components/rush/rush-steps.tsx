@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '@/components/ui/app-icon';
+import type { AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import IconBadge from '@/components/ui/icon-badge';
 import { spacing } from '@/theme/tokens';
 
-const STEPS: { icon: IconName; title: string; description: string }[] = [
+const STEPS: { icon: AppIconName; title: string; description: string }[] = [
   { icon: 'account-multiple-outline', title: 'Get paired', description: "You fit each other's preferences." },
   { icon: 'drama-masks', title: 'Act, guess, then talk', description: 'Two rounds of charades break the ice.' },
   { icon: 'heart-outline', title: 'Choose in private', description: "A chat opens only if it's mutual." },

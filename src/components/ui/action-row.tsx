@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
-import AppIcon, { type IconName } from '@/components/ui/app-icon';
+import AppIcon, { type AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
@@ -18,7 +18,7 @@ export default function ActionRow({
   children,
   ...accessibilityProps
 }: {
-  icon: IconName;
+  icon: AppIconName;
   title: string;
   description?: string;
   isDestructive?: boolean;

@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type AppIconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 /** A decorative icon. The control around it carries the label. */
 export default function AppIcon({
@@ -9,7 +9,7 @@ export default function AppIcon({
   color,
   size = 24,
 }: {
-  name: IconName;
+  name: AppIconName;
   color: string;
   size?: number;
 }): ReactNode {

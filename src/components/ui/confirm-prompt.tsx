@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { IconName } from '@/components/ui/app-icon';
+import type { AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import ErrorText from '@/components/ui/error-text';
 import IconBadge from '@/components/ui/icon-badge';
@@ -25,7 +25,7 @@ export default function ConfirmPrompt({
   onConfirm,
   onCancel,
 }: {
-  icon: IconName;
+  icon: AppIconName;
   title: string;
   message: string;
   confirmLabel: string;

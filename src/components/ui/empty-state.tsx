@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { IconName } from '@/components/ui/app-icon';
+import type { AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import IconBadge from '@/components/ui/icon-badge';
 import { spacing } from '@/theme/tokens';
@@ -13,7 +13,7 @@ export default function EmptyState({
   message,
   children,
 }: {
-  icon: IconName;
+  icon: AppIconName;
   title: string;
   message?: string;
   children?: ReactNode;

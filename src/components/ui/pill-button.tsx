@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import AppIcon, { type IconName } from '@/components/ui/app-icon';
+import AppIcon, { type AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import type { ColorRole } from '@/theme/colors';
@@ -31,7 +31,7 @@ export default function PillButton({
   label: string;
   onPress: () => void;
   variant?: Variant;
-  icon?: IconName;
+  icon?: AppIconName;
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import AppIcon, { type IconName } from '@/components/ui/app-icon';
+import AppIcon, { type AppIconName } from '@/components/ui/app-icon';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { DISABLED_OPACITY, mediaColors, MIN_TOUCH_SIZE, PRESSED_OPACITY, radii } from '@/theme/tokens';
 
@@ -15,7 +15,7 @@ export default function RoundIconButton({
   style,
   ...accessibilityProps
 }: {
-  icon: IconName;
+  icon: AppIconName;
   /** What a screen reader says. */
   label: string;
   onPress: () => void;

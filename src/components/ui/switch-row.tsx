@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import ActionRow from '@/components/ui/action-row';
-import type { IconName } from '@/components/ui/app-icon';
+import type { AppIconName } from '@/components/ui/app-icon';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -18,7 +18,7 @@ export default function SwitchRow({
   isOn,
   onChange,
 }: {
-  icon: IconName;
+  icon: AppIconName;
   title: string;
   description?: string;
   isOn: boolean;

@@ -6,7 +6,7 @@ import AccountRows from '@/components/accounts/account-rows';
 import DeleteAccountSheet from '@/components/accounts/delete-account-sheet';
 import SupportContact from '@/components/accounts/support-contact';
 import ActionRow from '@/components/ui/action-row';
-import type { IconName } from '@/components/ui/app-icon';
+import type { AppIconName } from '@/components/ui/app-icon';
 import ConfirmSheet from '@/components/ui/confirm-sheet';
 import RowGroup from '@/components/ui/row-group';
 import SafeScreen from '@/components/ui/safe-screen';
@@ -14,7 +14,7 @@ import ScreenHeader from '@/components/ui/screen-header';
 import { useSignOut } from '@/hooks/use-sign-out';
 import { spacing } from '@/theme/tokens';
 
-const LINK_GROUPS: { icon: IconName; title: string; href: Href }[][] = [
+const LINK_GROUPS: { icon: AppIconName; title: string; href: Href }[][] = [
   [
     { icon: 'tune-variant', title: 'Preferences', href: '/preferences' },
     { icon: 'bell-outline', title: 'Notifications', href: '/settings/notifications' },
