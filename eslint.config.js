@@ -50,6 +50,7 @@ export default defineConfig([
             { pattern: '@charmade/**', group: 'external' },
             { pattern: '@/**', group: 'internal' },
           ],
+          pathGroupsExcludedImportTypes: ['builtin'],
           alphabetize: { order: 'asc' },
           'newlines-between': 'always',
         },

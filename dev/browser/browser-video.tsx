@@ -1,9 +1,10 @@
+import { randomUUID } from 'expo-crypto';
+import { type CSSProperties, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+
 import type { MediaDevice, VideoPlatform, VideoViewProps } from '@/adapters/video-room';
 import { DeviceCapture } from '@/adapters/webrtc/device-capture';
 import type { RtcStream, WebRtcPrimitives } from '@/adapters/webrtc/primitives';
 import { WebRtcVideoRoom } from '@/adapters/webrtc/webrtc-video-room';
-import { randomUUID } from 'expo-crypto';
-import { type CSSProperties, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 const VIDEO_STYLE: CSSProperties = {
   position: 'absolute',

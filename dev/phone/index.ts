@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isRunningInExpoGo } from 'expo';
+import { Linking } from 'react-native';
+
 import { phoneSecureStorage } from '@/adapters/phone-secure-storage';
 import { createServerTransport } from '@/adapters/server-transport';
 import type { VideoPlatform } from '@/adapters/video-room';
 import PromotionAdSlot from '@/components/ads/promotion-ad-slot';
 import { registerApp } from '@/register-app';
-import { isRunningInExpoGo } from 'expo';
-import { Linking } from 'react-native';
 
 import appConfig from '../../app.json';
 import { createFakeBilling } from '../../test/fakes/fake-billing';
