@@ -28,6 +28,30 @@ describe('a socket event', () => {
   });
 });
 
+describe('a user who sends over 1,000 events in five seconds', () => {
+  async function floodServer(user) {
+    const { client } = await user.connectSocket();
+    for (let index = 0; index < 2_001; index++) client.emit('game:cheat');
+    await expect.poll(() => client.connected).toBe(false);
+  }
+
+  it('is disconnected, and cannot connect again', async () => {
+    const flooder = await createTestUser(server);
+
+    await floodServer(flooder);
+
+    await expect(flooder.connectSocket()).rejects.toHaveProperty('data.code', 'rate_limited');
+  });
+
+  it("leaves another user's socket working", async () => {
+    const socket = await (await createTestUser(server)).connectSocket();
+
+    await floodServer(await createTestUser(server));
+
+    expect(await socket.sendEvent('game:join', {})).toMatchObject({ code: 'invalid_input' });
+  });
+});
+
 describe('presence', () => {
   it('ends when the socket closes', async () => {
     const user = await createTestUser(server);

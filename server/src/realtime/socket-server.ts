@@ -7,6 +7,7 @@ import { createEventDispatcher } from './dispatcher';
 import { listenForEvents } from './event-queue';
 import { createPostgresAdapter } from './postgres-adapter';
 import { getUserRoom } from '../adapters/emitter';
+import { createFloodLimit } from '../lib/flood-limit';
 import { authorizeToken, authorizeUser } from '../services/access';
 import type { ServiceContext } from '../services/context';
 import { resolveApiError } from '../services/errors';
@@ -30,12 +31,14 @@ export function createSocketServer(httpServer: HttpServer): Server {
 /** Admits the sockets of active adults and serves their events. Returns the function that closes them all. */
 export function serveSockets(io: Server, context: ServiceContext): () => Promise<void> {
   const dispatchEvent = createEventDispatcher(context);
+  const floodLimit = createFloodLimit();
   const presence = startPresenceTracker(context);
   io.adapter(createPostgresAdapter(context.pool, context.logger, () => io.local.emit('events:lost', {})));
 
   io.use(async (socket, next) => {
     try {
       socket.data.userId = await authorizeToken(context, socket.handshake.auth.token, 'adult');
+      await floodLimit.consume(socket.data.userId);
       next();
     } catch (error) {
       const reply = resolveApiError(context.logger, error).toReply();
@@ -50,6 +53,7 @@ export function serveSockets(io: Server, context: ServiceContext): () => Promise
     authorizeUser(context, userId, 'adult').catch(() => socket.disconnect(true));
     presence.addConnection({ socketId: socket.id, userId });
     socket.on('disconnect', () => presence.removeConnection(socket.id));
+    socket.onAny(() => floodLimit.consume(userId).catch(() => socket.disconnect(true)));
     listenForEvents(socket, userId, context.clock, dispatchEvent);
   });
 
