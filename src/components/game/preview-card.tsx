@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { MediaDevice } from '@/adapters/video-room';
 import DeviceToggle from '@/components/game/device-toggle';
 import OverlayChip from '@/components/game/overlay-chip';
 import AppText from '@/components/ui/app-text';
@@ -16,6 +17,18 @@ import { CONTROL_HEIGHT, radii, spacing } from '@/theme/tokens';
 // On a shorter screen the photo would push the rules out of view.
 const MIN_WINDOW_HEIGHT_FOR_PHOTO = 660;
 
+function CaptionedToggle({ device, name }: { device: MediaDevice; name: string }): ReactNode {
+  const isEnabled = useIsDeviceEnabled(device);
+  return (
+    <View style={styles.toggle}>
+      <DeviceToggle device={device} size={CONTROL_HEIGHT} />
+      <AppText variant="bodyMedium" isCentered maxFontSizeMultiplier={1.3} aria-hidden>
+        {`${name} ${isEnabled ? 'on' : 'off'}`}
+      </AppText>
+    </View>
+  );
+}
+
 /** Pre-call's picture of the member, with the camera and microphone toggles. */
 export default function PreviewCard({ hasJoined, caption }: { hasJoined: boolean; caption: string }): ReactNode {
   const { colors } = useAppTheme();
@@ -24,7 +37,6 @@ export default function PreviewCard({ hasJoined, caption }: { hasJoined: boolean
   const { room, handleDeviceLoss } = useCall();
   const localStream = useStore(room.store, (state) => state.localStream);
   const isCameraEnabled = useIsDeviceEnabled('camera');
-  const isMicEnabled = useIsDeviceEnabled('mic');
   const photoUrl = useOwnThumbnailUrl();
 
   return (
@@ -42,18 +54,8 @@ export default function PreviewCard({ hasJoined, caption }: { hasJoined: boolean
         )}
       </View>
       <View style={styles.toggles}>
-        <View style={styles.toggle}>
-          <DeviceToggle device="camera" size={CONTROL_HEIGHT} />
-          <AppText variant="bodyMedium" isCentered maxFontSizeMultiplier={1.3} aria-hidden>
-            {isCameraEnabled ? 'Camera on' : 'Camera off'}
-          </AppText>
-        </View>
-        <View style={styles.toggle}>
-          <DeviceToggle device="mic" size={CONTROL_HEIGHT} />
-          <AppText variant="bodyMedium" isCentered maxFontSizeMultiplier={1.3} aria-hidden>
-            {isMicEnabled ? 'Mic on' : 'Mic off'}
-          </AppText>
-        </View>
+        <CaptionedToggle device="camera" name="Camera" />
+        <CaptionedToggle device="mic" name="Mic" />
       </View>
     </View>
   );
