@@ -1,9 +1,8 @@
 import type { AccountStatus } from '@charmade/contract/accounts';
 import { REPORT_REASON_LABELS } from '@charmade/contract/reports';
 
-import type { AccountAction } from '../lib/moderation';
+import type { AccountAction, ReportState } from '../lib/moderation';
 import { STAFF_ACTION_LABELS } from '../lib/staff';
-import type { ReportState } from '../repositories/reports';
 
 const ACCOUNT_STATUS_LABELS: Record<AccountStatus, string> = {
   active: 'Active',

@@ -6,10 +6,10 @@ import { MODERATOR_ACCESS } from './guard';
 import { MODERATION_LABELS } from './labels';
 import { getMemberPath } from './members';
 import { redirectWithNotice, renderPage } from './pages';
+import { reportStateSchema } from '../lib/moderation';
 import type { RoutePlugin } from '../routes/route-plugin';
 import { listReportQueue, resolveReport } from '../services/report-queue';
 
-const reportStateSchema = z.enum(['open', 'actioned', 'dismissed']);
 const queueQuerySchema = pageQuerySchema.extend({ state: reportStateSchema.default('open') });
 const resolutionSchema = z.object({ state: reportStateSchema.exclude(['open']) });
 

@@ -18,3 +18,7 @@ export function listAccountActions(
   const sanctions = SANCTIONS.filter((sanction) => SANCTION_STATUSES[sanction] !== status);
   return status === 'active' ? sanctions : ['reinstate', ...sanctions];
 }
+
+export const reportStateSchema = z.enum(['open', 'actioned', 'dismissed']);
+export type ReportState = z.infer<typeof reportStateSchema>;
+export type ResolvedReportState = Exclude<ReportState, 'open'>;

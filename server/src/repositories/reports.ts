@@ -2,9 +2,7 @@ import type { ReportReason } from '@charmade/contract/reports';
 
 import { executeStatement, queryExists, queryOneRow, queryOptionalRow, queryRows, type Queryable } from './database';
 import type { Evidence } from '../lib/evidence';
-
-export type ResolvedState = 'actioned' | 'dismissed';
-export type ReportState = 'open' | ResolvedState;
+import type { ReportState, ResolvedReportState } from '../lib/moderation';
 
 interface NewReport {
   id: string;
@@ -86,7 +84,7 @@ export function listOpenReports(
 /** Lists the newest reports first, starting after the report `after`. */
 export function listResolvedReports(
   db: Queryable,
-  state: ResolvedState,
+  state: ResolvedReportState,
   after: Pick<ReportRow, 'sequenceNumber'> | null,
   limit: number,
 ): Promise<ReportRow[]> {
@@ -114,7 +112,7 @@ export function listReportsAgainst(db: Queryable, targetId: string): Promise<Det
 export async function updateReportState(
   db: Queryable,
   reportId: string,
-  state: ResolvedState,
+  state: ResolvedReportState,
   now: Date,
 ): Promise<boolean> {
   const rowCount = await executeStatement(

@@ -7,6 +7,7 @@ import type { ServiceContext } from './context';
 import { logStaffAction } from './staff-actions';
 import { ApiError } from '../lib/api-error';
 import { createPage, decodeCursor } from '../lib/cursors';
+import type { ReportState, ResolvedReportState } from '../lib/moderation';
 import type { Staff } from '../lib/staff';
 import { runInTransaction } from '../repositories/database';
 import { findPredecessorId } from '../repositories/denylist';
@@ -16,8 +17,6 @@ import {
   listOpenReports,
   listResolvedReports,
   type ReportRow,
-  type ReportState,
-  type ResolvedState,
   updateReportState,
 } from '../repositories/reports';
 import { lockUsers } from '../repositories/users';
@@ -44,7 +43,7 @@ export function resolveReport(
   context: ServiceContext,
   staff: Staff,
   reportId: string,
-  state: ResolvedState,
+  state: ResolvedReportState,
 ): Promise<string> {
   return runInTransaction(context.pool, async (db) => {
     const report = await findReport(db, reportId);
