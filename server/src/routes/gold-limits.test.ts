@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { createTestGame } from '../../test/games';
-import { createTestMatch } from '../../test/matches';
-import { setUpTestServer } from '../../test/server-suite';
-import { createTestUser } from '../../test/users';
+import { createTestGame } from '../../../test/games';
+import { createTestMatch } from '../../../test/matches';
+import { setUpTestServer } from '../../../test/server-suite';
+import { createTestUser } from '../../../test/users';
 
 const server = await setUpTestServer();
 
