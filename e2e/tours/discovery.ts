@@ -1,0 +1,32 @@
+import { FREE_LIKES_PER_DAY } from '@charmade/contract/likes';
+
+import { closeSheet, getButton, getHeading, LONGEST_PROFILE, openTab, type TourContext } from './tour';
+import { createTestCandidates, sendTestLike, setUsedLikeCount } from '../../test/discovery';
+import { clickButton } from '../../test/game-pages';
+import { createTestUser } from '../../test/users';
+
+export async function tourDiscovery({ server, openApp, inspectScreen }: TourContext): Promise<void> {
+  const member = await createTestUser(server, { interests: ['Film'] });
+  await createTestCandidates(server, 3, { photoCount: 1 });
+  await sendTestLike(await createTestUser(server, LONGEST_PROFILE), member);
+  const page = await openApp(member);
+
+  await inspectScreen('Swipe', page.getByTestId('top-card'));
+  await openTab(page, 'Sparks');
+  await inspectScreen('Sparks', getButton(page, 'See names with Gold'));
+  await openTab(page, 'Browse');
+  const tile = page.getByRole('button', { name: LONGEST_PROFILE.displayName });
+  await inspectScreen('Browse', tile);
+  await tile.click();
+  await inspectScreen('Member profile', getHeading(page, /^Interests/));
+  await clickButton(page, 'Like');
+  await inspectScreen('Match', getHeading(page, "It's a match"));
+  await clickButton(page, 'Close');
+
+  await setUsedLikeCount(server, member, FREE_LIKES_PER_DAY);
+  await openTab(page, 'Swipe');
+  await clickButton(page, 'Like');
+  await inspectScreen('Like limit', getHeading(page, "You're out of likes"));
+  await closeSheet(page, 'Get Gold');
+  await inspectScreen('Gold', getButton(page, /^Get Gold for/));
+}
