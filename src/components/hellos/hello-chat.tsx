@@ -6,6 +6,7 @@ import MessageList from '@/components/chats/message-list';
 import HelloChoicePanel from '@/components/hellos/hello-choice-panel';
 import HelloGameInvite from '@/components/hellos/hello-game-invite';
 import EmptyState from '@/components/ui/empty-state';
+import ErrorState from '@/components/ui/error-state';
 import { useAccount } from '@/hooks/use-account';
 import { useHelloMessages } from '@/hooks/use-hello-messages';
 import { useRemainingSeconds } from '@/hooks/use-remaining-seconds';
@@ -20,23 +21,28 @@ export default function HelloChat({
   onOpenMessageMenu: (messageId: string) => void;
 }): ReactNode {
   const { data: account } = useAccount();
-  const { messages, sendText } = useHelloMessages(hello.helloId);
+  const { messages, pendingMessages, loadError, reload, sendText } = useHelloMessages(hello.helloId);
   const remainingSeconds = useRemainingSeconds(hello.stateEndsAt);
   const canWrite = hello.state === 'active' && remainingSeconds > 0;
   return (
     <>
       <MessageList
         messages={messages}
+        pendingMessages={pendingMessages}
         ownId={account?.id}
         partnerName={partnerName}
         onOpenMenu={({ id }) => onOpenMessageMenu(id)}
         emptyState={
-          canWrite && (
-            <EmptyState
-              icon="hand-wave-outline"
-              title={`Say hi to ${partnerName}`}
-              message="You have three minutes. Then you each choose, in private, whether to keep talking."
-            />
+          loadError ? (
+            <ErrorState error={loadError} onRetry={reload} />
+          ) : (
+            canWrite && (
+              <EmptyState
+                icon="hand-wave-outline"
+                title={`Say hi to ${partnerName}`}
+                message="You have three minutes. Then you each choose, in private, whether to keep talking."
+              />
+            )
           )
         }
       />
