@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { MediaDevice, SignalingChannel, VideoPlatform, VideoRoom } from '@/adapters/video-room';
@@ -41,6 +42,12 @@ export function createCall(video: VideoPlatform, channel: SignalingChannel): Cal
     showToast(DEVICE_LOST_MESSAGES[device]);
   }
 
+  function suspendDevices(): void {
+    // Android's permission dialog pauses the activity, which looks like going to the background.
+    if (Platform.OS === 'android' && devicesAwaitingPermission.size > 0) return;
+    deviceStore.setState({ isEnabled: DEVICES_OFF });
+  }
+
   async function toggleDevice(device: MediaDevice): Promise<void> {
     if (deviceStore.getState().isEnabled[device]) return setDeviceEnabled(device, false);
     if (devicesAwaitingPermission.has(device)) return;
@@ -52,6 +59,7 @@ export function createCall(video: VideoPlatform, channel: SignalingChannel): Cal
       handleDeviceLoss(device);
     } finally {
       devicesAwaitingPermission.delete(device);
+      if (AppState.currentState === 'background') suspendDevices();
     }
   }
 
@@ -61,9 +69,6 @@ export function createCall(video: VideoPlatform, channel: SignalingChannel): Cal
     toggleDevice,
     handleDeviceLoss,
     dismissDenial: () => deviceStore.setState({ deniedDevice: null }),
-    suspendDevices() {
-      // Android's permission dialog pauses the activity, which looks like going to the background.
-      if (devicesAwaitingPermission.size === 0) deviceStore.setState({ isEnabled: DEVICES_OFF });
-    },
+    suspendDevices,
   };
 }
