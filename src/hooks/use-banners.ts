@@ -33,6 +33,13 @@ export function useBanners(): { notification: AppNotification | undefined; dismi
     else setQueue((currentQueue) => enqueueBanner(currentQueue, notification));
   });
 
+  // The conversation may have ended, and a waiting banner must not show the message of someone who is now blocked.
+  useSocketEvent('conversation:changed', ({ conversationId }) =>
+    setQueue((currentQueue) =>
+      currentQueue.filter((queued) => queued.category !== 'messages' || queued.conversationId !== conversationId),
+    ),
+  );
+
   // The member is already looking at what these announce.
   const unseen = queue.filter((notification) => getNotificationPath(notification) !== pathname);
   if (unseen.length < queue.length) setQueue(unseen);

@@ -8,8 +8,8 @@ import { FakeTransport } from '../fakes/fake-transport';
 const SETTINGS = { matches: true, messages: false, invites: true, rush: true };
 const RUSH_NOTIFICATION = { category: 'rush', title: 'Rush is open', body: 'Check in now.', conversationId: null };
 
-async function renderSettings() {
-  const transport = new FakeTransport().setReply('GET /me/notification-settings', SETTINGS);
+async function renderSettings(settings = SETTINGS) {
+  const transport = new FakeTransport().setReply('GET /me/notification-settings', settings);
   const pushGateway = new FakePushGateway();
   renderApp('/settings/notifications', { transport, pushGateway });
   await screen.findByRole('switch', { name: 'Matches' });
@@ -60,6 +60,17 @@ describe('a notification', () => {
     emitNotification({ ...RUSH_NOTIFICATION, category: 'messages' });
 
     expect(screen.queryByText('Rush is open')).toBeNull();
+  });
+
+  it('is withdrawn when its conversation ends', async () => {
+    const { transport, emitNotification } = await renderSettings({ ...SETTINGS, messages: true });
+    const conversationId = '00000000-0000-4000-8000-000000000010';
+    emitNotification({ category: 'messages', title: 'Maya', body: 'Send me money', conversationId });
+    await screen.findByText('Send me money');
+
+    act(() => transport.socket.emitServerEvent('conversation:changed', { conversationId }));
+
+    expect(screen.queryByText('Send me money')).toBeNull();
   });
 
   it('goes to the push gateway while the app is in the background', async () => {
