@@ -55,6 +55,20 @@ describe('the Report sheet', () => {
     expect(screen.getByDisplayValue(NOTE)).toBeOnTheScreen();
   });
 
+  it('keeps the id of a report for Retry', async () => {
+    const { transport } = await openSafetyMenu();
+    await fillReport();
+    await pressButton('Send report');
+    await screen.findByText("Can't connect");
+    transport.setReply('POST /reports', {});
+
+    await pressButton('Retry');
+
+    await screen.findByText('Report sent');
+    const [firstAttempt, secondAttempt] = transport.sentRequests.filter(({ route }) => route === 'POST /reports');
+    expect(secondAttempt.body.id).toBe(firstAttempt.body.id);
+  });
+
   it("asks before Android's back button discards the note", async () => {
     await openSafetyMenu();
     await fillReport();
