@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import AppIcon from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import IconBadge from '@/components/ui/icon-badge';
+import RemoteImage from '@/components/ui/remote-image';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import type { TimelineItem } from '@/lib/message-timeline';
 import { PRESSED_OPACITY, radii, spacing } from '@/theme/tokens';
@@ -56,7 +56,7 @@ export default function PhotoBubble({
       ) : (
         <>
           <AppIcon name="image-outline" color={colors.outline} size={32} />
-          <Image source={photoUrl} recyclingKey={id} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+          <RemoteImage source={photoUrl} recyclingKey={id} accessibilityLabel="" style={StyleSheet.absoluteFill} />
         </>
       )}
     </Pressable>

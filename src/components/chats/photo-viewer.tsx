@@ -1,5 +1,4 @@
 import type { Photo } from '@charmade/contract/photos';
-import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import RemoteImage from '@/components/ui/remote-image';
 import RoundIconButton from '@/components/ui/round-icon-button';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { darkColors } from '@/theme/colors';
@@ -37,7 +37,7 @@ export default function PhotoViewer({ photo, onClose }: { photo: Photo; onClose:
       <StatusBar style="light" />
       <GestureDetector gesture={pinchGesture}>
         <Animated.View style={[styles.fill, zoomStyle]}>
-          <Image
+          <RemoteImage
             source={photo.url}
             placeholder={{ uri: photo.thumbnailUrl }}
             contentFit="contain"

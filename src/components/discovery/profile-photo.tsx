@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppIcon from '@/components/ui/app-icon';
+import RemoteImage from '@/components/ui/remote-image';
 import { useAppTheme } from '@/hooks/use-app-theme';
 
 /** Fills its parent with a decorative photo. A silhouette shows while there is none. */
@@ -19,7 +19,7 @@ export default function ProfilePhoto({
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.frame, { backgroundColor: colors.outlineVariant }]}>
       <AppIcon name="account" color={colors.outline} size={72} />
       {url ? (
-        <Image
+        <RemoteImage
           source={url}
           placeholder={placeholderUrl && { uri: placeholderUrl }}
           placeholderContentFit="cover"

@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import AppIcon from '@/components/ui/app-icon';
+import RemoteImage from '@/components/ui/remote-image';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { radii } from '@/theme/tokens';
 
@@ -23,7 +23,7 @@ export default function UserAvatar({
       style={[styles.circle, { width: size, height: size, backgroundColor: colors.surfaceVariant }, style]}
     >
       {url ? (
-        <Image source={url} recyclingKey={url} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        <RemoteImage source={url} recyclingKey={url} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       ) : (
         <AppIcon name="account" color={colors.outline} size={size / 2} />
       )}
