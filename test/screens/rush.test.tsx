@@ -1,6 +1,7 @@
 import type { RushLobby, RushSession } from '@charmade/contract/rush';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from './press-button';
 import { renderApp } from './render-app';
 import { FakeTransport } from '../fakes/fake-transport';
 
@@ -53,10 +54,18 @@ it('shows why a check-in was refused', async () => {
   expect(await screen.findByText('This session is over.')).toBeOnTheScreen();
 });
 
+it('does not take a second tap on Check in as Leave the queue', async () => {
+  renderLobby(createLobby());
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Check in' }));
+
+  expect(await screen.findByRole('button', { name: 'Leave the queue' })).toBeDisabled();
+});
+
 it('offers Check in again after leaving the queue', async () => {
   renderLobby(createLobby({ checkInState: 'waiting' }));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Leave the queue' }));
+  await pressButton('Leave the queue');
 
   expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
 });

@@ -19,7 +19,7 @@ export default function CandidateTile({ candidate }: { candidate: Candidate }): 
     <PhotoTile
       photoUrl={candidate.photos[0]?.thumbnailUrl}
       label={`${formatNameAndAge(candidate)}. ${caption}`}
-      onPress={() => router.push(`/profiles/${candidate.id}`)}
+      onPress={() => router.navigate(`/profiles/${candidate.id}`)}
     >
       <NameAndAge displayName={candidate.displayName} age={candidate.age} variant="titleMedium" />
       <OverlayText

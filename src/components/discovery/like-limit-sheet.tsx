@@ -30,7 +30,7 @@ export default function LikeLimitSheet(): ReactNode {
       cancelLabel="Not now"
       onConfirm={() => {
         closeSheet();
-        router.push('/gold');
+        router.navigate('/gold');
       }}
       onCancel={closeSheet}
     />

@@ -27,7 +27,7 @@ export default function SparkTile({
       <PhotoTile
         photoUrl={spark.thumbnailUrl}
         label={sender ? `${title}. Open profile` : `${title}. See who with Gold`}
-        onPress={() => router.push(sender ? `/profiles/${sender.id}` : '/gold')}
+        onPress={() => router.navigate(sender ? `/profiles/${sender.id}` : '/gold')}
       >
         <View style={styles.caption}>
           {sender ? (

@@ -39,7 +39,7 @@ export default function SwipeCard({ candidate, ...options }: { candidate: Candid
         <ProfileCard
           profile={candidate}
           isDisabled={!isTop}
-          onOpenProfile={() => router.push(`/profiles/${candidate.id}`)}
+          onOpenProfile={() => router.navigate(`/profiles/${candidate.id}`)}
         />
         <SwipeStamp kind="like" offsetX={offsetX} />
         <SwipeStamp kind="pass" offsetX={offsetX} />

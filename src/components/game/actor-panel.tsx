@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import BottomPanel from '@/components/game/bottom-panel';
 import ClueText from '@/components/game/clue-text';
-import DelayedButton from '@/components/game/delayed-button';
 import DeviceToggle from '@/components/game/device-toggle';
 import AppText from '@/components/ui/app-text';
+import DelayedButton from '@/components/ui/delayed-button';
 import PillButton from '@/components/ui/pill-button';
 import { useCall, useIsDeviceEnabled } from '@/hooks/use-call';
 import { useGameCommand } from '@/hooks/use-game';
@@ -23,15 +23,14 @@ export default function ActorPanel({ game }: { game: GameSnapshot }): ReactNode 
 
   const readyActions = (
     <View style={styles.actions}>
-      {game.canSwapClue && (
-        <PillButton
-          label="Swap clue"
-          variant="outlined"
-          isDisabled={swapCommand.isPending}
-          onPress={() => swapCommand.mutate(round)}
-          style={styles.fill}
-        />
-      )}
+      {/* It stays after the swap, so that a double tap does not land on Start. */}
+      <PillButton
+        label="Swap clue"
+        variant="outlined"
+        isDisabled={!game.canSwapClue || swapCommand.isPending}
+        onPress={() => swapCommand.mutate(round)}
+        style={styles.fill}
+      />
       <PillButton
         label="Start"
         isLoading={startCommand.isPending}

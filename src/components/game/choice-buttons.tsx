@@ -3,8 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
 import CountdownText from '@/components/game/countdown-text';
-import DelayedButton from '@/components/game/delayed-button';
-import PillButton from '@/components/ui/pill-button';
+import DelayedButton from '@/components/ui/delayed-button';
 import { useGameCommand } from '@/hooks/use-game';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { showToast } from '@/stores/toasts';
@@ -26,7 +25,7 @@ export default function ChoiceButtons({ game }: { game: GameSnapshot }): ReactNo
         text={"If you both say yes, you'll carry on in chat.\nYour choice is private."}
         endsAt={game.phaseEndsAt}
       />
-      <PillButton
+      <DelayedButton
         label={labels.yes}
         isLoading={pendingChoice === 'yes'}
         isDisabled={pendingChoice === 'no'}

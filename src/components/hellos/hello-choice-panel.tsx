@@ -1,21 +1,19 @@
 import type { HelloSnapshot } from '@charmade/contract/hellos';
 import { CHOICE_SECONDS } from '@charmade/contract/private-choices';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/ui/app-text';
 import CountdownRing from '@/components/ui/countdown-ring';
+import DelayedButton from '@/components/ui/delayed-button';
 import ErrorText from '@/components/ui/error-text';
-import PillButton from '@/components/ui/pill-button';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useSubmitHelloChoice } from '@/hooks/use-hello';
 import { getErrorMessage } from '@/lib/request-error';
 import { radii, spacing } from '@/theme/tokens';
 
-// The buttons appear where the keyboard was, so a keystroke in progress must not make the choice.
-const ENABLE_DELAY_MS = 700;
-
+/** The buttons appear where the keyboard was, so they ignore a keystroke in progress. */
 export default function HelloChoicePanel({
   hello,
   remainingSeconds,
@@ -25,18 +23,13 @@ export default function HelloChoicePanel({
 }): ReactNode {
   const { colors } = useAppTheme();
   const { mutate: submitChoice, isPending, variables: choice, error } = useSubmitHelloChoice(hello.helloId);
-  const [isEnabled, setIsEnabled] = useState(false);
   const pendingChoice = isPending ? choice : null;
   const consequence = hello.conversationId
     ? 'Your chat pauses unless you both say yes.'
     : "If you both say yes, you'll carry on in chat.";
 
   useAnnouncement("Time's up. Choose Continue or Pass.");
-  useEffect(() => {
-    Keyboard.dismiss();
-    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <ScrollView
@@ -57,18 +50,18 @@ export default function HelloChoicePanel({
       </View>
       <ErrorText message={error && getErrorMessage(error)} />
       <View style={styles.buttons}>
-        <PillButton
+        <DelayedButton
           label="Pass"
           variant="outlined"
           isLoading={pendingChoice === 'no'}
-          isDisabled={!isEnabled || pendingChoice === 'yes'}
+          isDisabled={pendingChoice === 'yes'}
           onPress={() => submitChoice('no')}
           style={styles.button}
         />
-        <PillButton
+        <DelayedButton
           label="Continue"
           isLoading={pendingChoice === 'yes'}
-          isDisabled={!isEnabled || pendingChoice === 'no'}
+          isDisabled={pendingChoice === 'no'}
           onPress={() => submitChoice('yes')}
           style={styles.button}
         />

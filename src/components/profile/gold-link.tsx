@@ -16,7 +16,7 @@ export default function GoldLink(): ReactNode {
     <Pressable
       role="button"
       aria-label={title}
-      onPress={() => router.push('/gold')}
+      onPress={() => router.navigate('/gold')}
       style={({ pressed }) => [
         styles.card,
         { backgroundColor: colors.goldContainer },

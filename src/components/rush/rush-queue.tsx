@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import SearchPulse from '@/components/rush/search-pulse';
 import AppText from '@/components/ui/app-text';
+import DelayedButton from '@/components/ui/delayed-button';
 import PillButton from '@/components/ui/pill-button';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsSocketConnected } from '@/hooks/use-socket';
@@ -41,9 +42,9 @@ export default function RushQueue({
         </AppText>
       </View>
       {dateGameId ? (
-        <PillButton label="Go to your date" onPress={() => router.push(`/games/${dateGameId}`)} />
+        <PillButton label="Go to your date" onPress={() => router.navigate(`/games/${dateGameId}`)} />
       ) : (
-        <PillButton label="Leave the queue" variant="outlined" isLoading={isLeaving} onPress={onLeave} />
+        <DelayedButton label="Leave the queue" variant="outlined" isLoading={isLeaving} onPress={onLeave} />
       )}
     </ScrollView>
   );

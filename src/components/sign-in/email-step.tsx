@@ -86,8 +86,8 @@ export default function EmailStep({
             Your camera stays off until you say so.
           </AppText>
           <View style={styles.links}>
-            <PillButton label="Community rules" variant="text" onPress={() => router.push('/rules')} />
-            <PillButton label="Privacy" variant="text" onPress={() => router.push('/privacy')} />
+            <PillButton label="Community rules" variant="text" onPress={() => router.navigate('/rules')} />
+            <PillButton label="Privacy" variant="text" onPress={() => router.navigate('/privacy')} />
           </View>
         </View>
       </KeyboardAwareScrollView>

@@ -21,7 +21,7 @@ export default function DiscoverScreen(): ReactNode {
   return (
     <SafeScreen hasBottomInset={false} style={styles.screen}>
       <ScreenHeader title="Discover">
-        <RoundIconButton icon="tune-variant" label="Preferences" onPress={() => router.push('/preferences')} />
+        <RoundIconButton icon="tune-variant" label="Preferences" onPress={() => router.navigate('/preferences')} />
       </ScreenHeader>
       <DiscoverTabs selectedTab={selectedTab} sparkCount={sparks.totalCount} onSelect={setSelectedTab} />
       {selectedTab === 'Swipe' && <SwipeTab candidates={candidates} />}

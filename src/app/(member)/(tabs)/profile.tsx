@@ -30,9 +30,9 @@ export default function ProfileScreen(): ReactNode {
             title="Preferences"
             description={formatPreferences(preferences)}
             hasChevron
-            onPress={() => router.push('/preferences')}
+            onPress={() => router.navigate('/preferences')}
           />
-          <ActionRow icon="cog-outline" title="Settings" hasChevron onPress={() => router.push('/settings')} />
+          <ActionRow icon="cog-outline" title="Settings" hasChevron onPress={() => router.navigate('/settings')} />
         </RowGroup>
         <GoldLink />
       </ScrollView>

@@ -11,7 +11,7 @@ export default function RushScreen(): ReactNode {
   return (
     <SafeScreen hasBottomInset={false}>
       <ScreenHeader title="Charades Rush">
-        <RoundIconButton icon="tune-variant" label="Preferences" onPress={() => router.push('/preferences')} />
+        <RoundIconButton icon="tune-variant" label="Preferences" onPress={() => router.navigate('/preferences')} />
       </ScreenHeader>
       <RushLobby />
     </SafeScreen>

@@ -4,7 +4,7 @@ import PillButton from '@/components/ui/pill-button';
 
 const ENABLE_DELAY_MS = 800;
 
-/** An irreversible action that appears where another button just was. It ignores a tap meant for that button. */
+/** A consequential action that appears where another button just was. It ignores a tap meant for that button. */
 export default function DelayedButton({ isDisabled, ...buttonProps }: ComponentProps<typeof PillButton>): ReactNode {
   const [isDelayOver, setIsDelayOver] = useState(false);
   useEffect(() => {
