@@ -51,6 +51,12 @@ it('recovers from a crash in a screen with Try again', async () => {
 });
 
 describe('a link', () => {
+  it('to /settings/privacy opens the privacy summary for a member', async () => {
+    renderApp('/settings/privacy');
+
+    expect(await screen.findByText('We never record video')).toBeOnTheScreen();
+  });
+
   it.each([
     ['/conversations/..%2Fme', 'Chats'],
     ['/games/12', 'Discover'],

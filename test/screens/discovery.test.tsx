@@ -51,6 +51,16 @@ function expectTopCard(text: RegExp): Promise<void> {
 }
 
 describe('Swipe', () => {
+  it('offers a wider distance when no one is nearby', async () => {
+    const transport = createTransport()
+      .setReply('GET /candidates', { items: [], nextCursor: null })
+      .setReply('GET /candidates/suggestions', { suggestedKm: 150, hasPassedCandidates: true });
+
+    renderApp('/', { transport });
+
+    expect(await screen.findByText('Widen to 150 km')).toBeOnTheScreen();
+  });
+
   it('pages through the photos of the top card', async () => {
     renderApp('/', { transport: createTransport() });
 

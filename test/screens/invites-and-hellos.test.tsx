@@ -142,6 +142,17 @@ describe('the Invite sheet', () => {
 
 describe('the Hello screen', () => {
   it.each([
+    ['received', 'Maya wants to play charades'],
+    ['sent', 'Waiting for Maya…'],
+  ])('shows a %s game invite in line', async (direction, expectedText) => {
+    const items = [{ ...INVITE, kind: 'game', helloId: HELLO_ID, direction }];
+
+    renderApp(HELLO_PATH, { transport: createTransport().setReply('GET /invites', { items, nextCursor: null }) });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
     ['You said yes', 'deciding', 'pending'],
     ["It's a match, chat opened", 'matched', 'matched'],
     ['Not this time', 'closed', 'not_matched'],
