@@ -14,6 +14,7 @@ import { useAppServices } from '@/hooks/use-app-services';
 import { useOnSocketConnect, useSocketEvent } from '@/hooks/use-socket';
 import { isGameOver } from '@/lib/game-phases';
 import { hasErrorCode } from '@/lib/request-error';
+import { selectNewerSnapshot } from '@/lib/snapshots';
 import { type GameCommandName, getGame, sendGameCommand } from '@/repositories/games';
 import { ACCOUNT_QUERY_KEY } from '@/stores/account-cache';
 import { recordServerTime } from '@/stores/server-clock';
@@ -34,10 +35,6 @@ export function getGameQueryKey(gameId: string): QueryKey {
   return ['game', gameId];
 }
 
-function keepHighestVersion(cached: GameSnapshot | undefined, received: GameSnapshot): GameSnapshot {
-  return cached && cached.version > received.version ? cached : replaceEqualDeep(cached, received);
-}
-
 /** The viewer's latest snapshot, whether it came by REST or by socket. */
 export function useGame(gameId: string): UseQueryResult<GameSnapshot> {
   const { api, queryClient } = useAppServices();
@@ -50,7 +47,7 @@ export function useGame(gameId: string): UseQueryResult<GameSnapshot> {
       return snapshot;
     },
     structuralSharing: (cached, received) =>
-      keepHighestVersion(cached as GameSnapshot | undefined, received as GameSnapshot),
+      replaceEqualDeep(cached, selectNewerSnapshot(cached as GameSnapshot | undefined, received as GameSnapshot)),
     staleTime: 0,
     gcTime: 0,
   });

@@ -5,8 +5,8 @@ import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 
 import { useAppServices } from '@/hooks/use-app-services';
 import { useOnSocketConnect, useSocketEvent } from '@/hooks/use-socket';
-import { selectNewerSnapshot } from '@/lib/hellos';
 import { hasErrorCode } from '@/lib/request-error';
+import { selectNewerSnapshot } from '@/lib/snapshots';
 import { getHello, leaveHello, submitHelloChoice } from '@/repositories/hellos';
 import { recordServerTime } from '@/stores/server-clock';
 

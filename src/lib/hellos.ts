@@ -11,11 +11,6 @@ export function getHelloResultKind({ state, decision, gameId }: HelloSnapshot): 
   return decision.outcome === 'pending' && decision.ownChoice === null ? null : decision.outcome;
 }
 
-/** Snapshots arrive in any order, so the highest version wins. */
-export function selectNewerSnapshot(known: HelloSnapshot | undefined, received: HelloSnapshot): HelloSnapshot {
-  return known && known.version > received.version ? known : received;
-}
-
 export function mergeHelloMessages(known: Message[] | undefined, received: Message[]): Message[] {
   const messagesById = new Map([...(known ?? []), ...received].map((message) => [message.id, message]));
   return [...messagesById.values()].sort((first, second) => first.sequence - second.sequence);
