@@ -283,7 +283,7 @@ select {
 .row-link {
   display: inline-block;
   min-width: 48px;
-  padding-block: 13px;
+  padding-block: 14px;
 }
 
 summary {
