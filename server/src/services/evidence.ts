@@ -95,15 +95,7 @@ export async function copyEvidencePhotos(
   { photoStore, logger }: ServiceContext,
   photoCopies: PhotoCopy[],
 ): Promise<void> {
-  async function copyPhoto({ sourceId, copyId }: PhotoCopy): Promise<void> {
-    const [full, thumbnail] = await Promise.all([
-      photoStore.readPhoto(sourceId, 'full'),
-      photoStore.readPhoto(sourceId, 'thumbnail'),
-    ]);
-    if (full && thumbnail) await photoStore.writePhoto(copyId, { full, thumbnail });
-  }
-
-  await Promise.all(photoCopies.map(copyPhoto)).catch((error: unknown) =>
-    logger.error({ err: error }, 'evidence photos could not be copied'),
+  await Promise.all(photoCopies.map(({ sourceId, copyId }) => photoStore.copyPhoto(sourceId, copyId))).catch(
+    (error: unknown) => logger.error({ err: error }, 'evidence photos could not be copied'),
   );
 }
