@@ -1,5 +1,6 @@
 import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
@@ -24,4 +25,12 @@ export function spawnExpo(projectDirectory: string, args: string[], options: Spa
 export async function runExpo(projectDirectory: string, args: string[], options?: SpawnOptions): Promise<void> {
   const [exitCode] = await once(spawnExpo(projectDirectory, args, options), 'exit');
   if (exitCode !== 0) throw new Error(`expo ${args.join(' ')} exited with code ${exitCode}`);
+}
+
+/** Returns the path of the JavaScript that `expo export` wrote for `platform` in `projectDirectory`. */
+export async function findBundlePath(projectDirectory: string, platform: string): Promise<string> {
+  const directory = path.join(REPOSITORY_ROOT, projectDirectory, 'dist/_expo/static/js', platform);
+  const fileNames = (await readdir(directory)).filter((name) => name.endsWith('.js'));
+  if (fileNames.length !== 1) throw new Error(`Expected one bundle in ${directory}, found ${fileNames.length}`);
+  return path.join(directory, ...fileNames);
 }
