@@ -75,7 +75,7 @@ export function useGameCommand<Name extends GameCommandName>(
   return useMutation({
     mutationFn: (payload) =>
       sendGameCommand(socket, name, payload).catch((error: unknown) => {
-        if (!STALE_COMMAND_CODES.some((code) => hasErrorCode(error, code))) throw error;
+        if (!hasErrorCode(error, ...STALE_COMMAND_CODES)) throw error;
         return queryClient.invalidateQueries({ queryKey: getGameQueryKey(payload.gameId) });
       }),
     onError: (error) => showErrorToast(error),

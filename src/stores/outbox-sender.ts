@@ -70,7 +70,7 @@ export function startOutboxSender({
         break;
       } catch (error) {
         const isRateLimited = hasErrorCode(error, 'rate_limited');
-        const isTransient = TRANSIENT_ERROR_CODES.some((code) => hasErrorCode(error, code));
+        const isTransient = hasErrorCode(error, ...TRANSIENT_ERROR_CODES);
         if (isTransient) failureCount += 1;
         if (failureCount === MAX_FAILURE_COUNT || !(isTransient || isRateLimited)) return error;
         await waitForRetry(isRateLimited ? RATE_LIMIT_DELAY_MS : RETRY_DELAY_MS);

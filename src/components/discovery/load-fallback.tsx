@@ -5,7 +5,7 @@ import ErrorState from '@/components/ui/error-state';
 import LoadingState from '@/components/ui/loading-state';
 import PillButton from '@/components/ui/pill-button';
 import { useGoBack } from '@/hooks/use-go-back';
-import { isUnavailableError } from '@/lib/unavailable-error';
+import { isUnavailableError } from '@/lib/request-error';
 
 /** Stands in for a profile or a Match that is loading, failed to load, or is no longer available. */
 export default function LoadFallback({

@@ -14,7 +14,7 @@ import ErrorText from '@/components/ui/error-text';
 import PillButton from '@/components/ui/pill-button';
 import SelectableChip from '@/components/ui/selectable-chip';
 import TextField from '@/components/ui/text-field';
-import { getErrorMessage, hasErrorCode } from '@/lib/request-error';
+import { getErrorMessage, getSubmitLabel } from '@/lib/request-error';
 import { spacing } from '@/theme/tokens';
 
 export default function ReportStep({
@@ -65,11 +65,7 @@ export default function ReportStep({
         style={styles.note}
       />
       <ErrorText message={error && getErrorMessage(error)} />
-      <PillButton
-        label={hasErrorCode(error, 'no_connection') ? 'Retry' : 'Send report'}
-        isLoading={isLoading}
-        onPress={onSubmit}
-      />
+      <PillButton label={getSubmitLabel('Send report', error)} isLoading={isLoading} onPress={onSubmit} />
       <PillButton label="Cancel" variant="text" isDisabled={isLoading} onPress={onCancel} />
     </>
   );

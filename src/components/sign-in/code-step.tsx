@@ -13,7 +13,7 @@ import PillButton from '@/components/ui/pill-button';
 import RoundIconButton from '@/components/ui/round-icon-button';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useSubmitSignInCode } from '@/hooks/use-sign-in';
-import { getErrorMessage, hasErrorCode } from '@/lib/request-error';
+import { getErrorMessage, getSubmitLabel, hasErrorCode } from '@/lib/request-error';
 import { showToast } from '@/stores/toasts';
 import { spacing } from '@/theme/tokens';
 
@@ -64,7 +64,7 @@ export default function CodeStep({
       header={<RoundIconButton icon="arrow-left" label="Back" onPress={onBack} style={styles.backButton} />}
       footer={
         <PillButton
-          label={hasErrorCode(signIn.error, 'no_connection') ? 'Retry' : 'Continue'}
+          label={getSubmitLabel('Continue', signIn.error)}
           isLoading={signIn.isPending}
           onPress={submitCode}
         />

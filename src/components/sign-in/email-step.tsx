@@ -13,7 +13,7 @@ import SafeScreen from '@/components/ui/safe-screen';
 import TextField from '@/components/ui/text-field';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useRequestSignInCode } from '@/hooks/use-sign-in';
-import { getErrorMessage, hasErrorCode } from '@/lib/request-error';
+import { getErrorMessage, getSubmitLabel } from '@/lib/request-error';
 import { CONTROL_HEIGHT, spacing } from '@/theme/tokens';
 
 // Keeps the field's error and the button above the keyboard.
@@ -77,7 +77,7 @@ export default function EmailStep({
           submitBehavior="submit"
         />
         <PillButton
-          label={hasErrorCode(codeRequest.error, 'no_connection') ? 'Retry' : 'Send me a code'}
+          label={getSubmitLabel('Send me a code', codeRequest.error)}
           isLoading={codeRequest.isPending}
           onPress={sendCode}
         />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import ErrorText from '@/components/ui/error-text';
 import PillButton from '@/components/ui/pill-button';
-import { getErrorMessage, hasErrorCode } from '@/lib/request-error';
+import { getErrorMessage, getSubmitLabel } from '@/lib/request-error';
 
 /** A form's main button, under the failure of its last attempt. */
 export default function SubmitButton({
@@ -19,11 +19,7 @@ export default function SubmitButton({
   return (
     <>
       <ErrorText message={error && getErrorMessage(error)} isCentered />
-      <PillButton
-        label={hasErrorCode(error, 'no_connection') ? 'Retry' : label}
-        isLoading={isLoading}
-        onPress={onPress}
-      />
+      <PillButton label={getSubmitLabel(label, error)} isLoading={isLoading} onPress={onPress} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import SafeScreen from '@/components/ui/safe-screen';
 import ScreenHeader from '@/components/ui/screen-header';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useMatch } from '@/hooks/use-matches';
-import { isUnavailableError } from '@/lib/unavailable-error';
+import { isUnavailableError } from '@/lib/request-error';
 
 export default function MatchScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -12,7 +12,7 @@ import SafeScreen from '@/components/ui/safe-screen';
 import ScreenHeader from '@/components/ui/screen-header';
 import { useUserProfile } from '@/hooks/use-candidates';
 import { useGoBack } from '@/hooks/use-go-back';
-import { isUnavailableError } from '@/lib/unavailable-error';
+import { isUnavailableError } from '@/lib/request-error';
 import { removeCachedCandidate } from '@/stores/discovery-cache';
 
 export default function UserProfileScreen(): ReactNode {
