@@ -191,6 +191,41 @@ describe('the Hello screen', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('One more thing');
   });
 
+  it('offers Retry when the messages fail to load', async () => {
+    const transport = createTransport().setReply(
+      `GET ${HELLO_PATH}/messages`,
+      { code: 'unavailable', message: 'Try again.' },
+      503,
+    );
+
+    renderApp(HELLO_PATH, { transport });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('shows a message that has not been acknowledged as sending', async () => {
+    const { socket } = await renderActiveHello();
+    socket.setAcknowledgement('hello:send-message', new Promise(() => {}));
+    fireEvent.changeText(screen.getByLabelText('Message'), 'Hi Maya');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+    expect(await screen.findByText('Sending…')).toBeOnTheScreen();
+  });
+
+  it('tells the server after the reconnect that the member left while offline', async () => {
+    const { socket } = await renderActiveHello();
+    await act(async () => socket.disconnect());
+    fireEvent.press(screen.getByRole('button', { name: 'Leave Hello' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Leave' }));
+    await screen.findByRole('tab', { name: 'Profile' });
+
+    await act(async () => socket.connect());
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+    expect(socket.sentEvents).toContainEqual({ name: 'hello:leave', payload: { helloId: HELLO_ID } });
+  });
+
   it('does not pull back a member who has left', async () => {
     const transport = await renderActiveHello();
     fireEvent.press(screen.getByRole('button', { name: 'Leave Hello' }));
