@@ -132,6 +132,14 @@ describe('Delete account in Settings', () => {
     await pressButton('Delete my account');
   }
 
+  it('does not take a second tap on its row as the confirmation', async () => {
+    renderApp('/settings');
+
+    await pressButton('Delete account');
+
+    expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+
   it('returns to Welcome', async () => {
     await deleteAccount(new FakeTransport().setReply('DELETE /me', {}));
 

@@ -23,6 +23,7 @@ export default function AgeConfirmationSheet({
       message={`Born ${formatDateOfBirth(dateOfBirth)}.\nThis can't be changed later.`}
       confirmLabel="Yes, that's right"
       cancelLabel="Change the date"
+      isIrreversible
       isLoading={isPending}
       error={error}
       onConfirm={() => mutate(dateOfBirth)}

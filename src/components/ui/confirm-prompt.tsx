@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
+import DelayedButton from '@/components/ui/delayed-button';
 import ErrorText from '@/components/ui/error-text';
 import IconBadge from '@/components/ui/icon-badge';
 import PillButton from '@/components/ui/pill-button';
@@ -20,6 +21,7 @@ export default function ConfirmPrompt({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  isIrreversible = isDestructive,
   isLoading = false,
   error,
   onConfirm,
@@ -31,12 +33,15 @@ export default function ConfirmPrompt({
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Keeps a double tap on whatever opened the prompt from also confirming it. */
+  isIrreversible?: boolean;
   isLoading?: boolean;
   /** The failure of the last attempt to confirm. */
   error?: Error | null;
   onConfirm: () => void;
   onCancel: () => void;
 }): ReactNode {
+  const ConfirmButton = isIrreversible ? DelayedButton : PillButton;
   return (
     <>
       <IconBadge icon={icon} />
@@ -47,7 +52,7 @@ export default function ConfirmPrompt({
         {message}
       </AppText>
       <ErrorText message={error && getErrorMessage(error)} />
-      <PillButton
+      <ConfirmButton
         label={hasErrorCode(error, 'no_connection') ? 'Retry' : confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={isLoading}
