@@ -15,14 +15,17 @@ export function getSharedSettings({ context: { config } }: TestServer): Record<s
   return { DATABASE_URL: config.databaseUrl, SMTP_URL: config.smtpUrl, PHOTO_DIRECTORY: config.photoDirectory };
 }
 
-/** Runs the production entry point as its own process, on a free loopback port unless `settings` has `PORT`. */
-export async function spawnServerProcess(settings: Record<string, string>): Promise<ServerProcess> {
+/** Runs a server as its own process, on a free loopback port unless `settings` has `PORT`. */
+export async function spawnServerProcess(
+  settings: Record<string, string>,
+  entryPath = MAIN_PATH,
+): Promise<ServerProcess> {
   const port = Number(settings.PORT ?? (await findFreePort()));
   const url = `http://${LOOPBACK_HOST}:${port}`;
   const environment = { ...TEST_SETTINGS, HOST: LOOPBACK_HOST, PORT: String(port), PUBLIC_URL: url, ...settings };
   const serverProcess = await spawnListeningProcess(
     process.execPath,
-    ['--import', 'tsx', MAIN_PATH],
+    ['--import', 'tsx', entryPath],
     port,
     environment,
   );
