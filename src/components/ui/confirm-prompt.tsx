@@ -7,7 +7,7 @@ import DelayedButton from '@/components/ui/delayed-button';
 import ErrorText from '@/components/ui/error-text';
 import IconBadge from '@/components/ui/icon-badge';
 import PillButton from '@/components/ui/pill-button';
-import { getErrorMessage, hasErrorCode } from '@/lib/request-error';
+import { getErrorMessage, getSubmitLabel } from '@/lib/request-error';
 import { spacing } from '@/theme/tokens';
 
 // A longer title, such as one with a long name, would break inside a word on a small phone.
@@ -53,7 +53,7 @@ export default function ConfirmPrompt({
       </AppText>
       <ErrorText message={error && getErrorMessage(error)} />
       <ConfirmButton
-        label={hasErrorCode(error, 'no_connection') ? 'Retry' : confirmLabel}
+        label={getSubmitLabel(confirmLabel, error)}
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={isLoading}
         onPress={onConfirm}
