@@ -94,3 +94,19 @@ test('a restart without a connection shows the cached cards that were not swiped
 
   await expect(page.getByTestId('top-card')).toContainText('Person 2');
 });
+
+test('a photo that failed to load appears once the connection is back', async ({ server, openApp }) => {
+  await createTestCandidates(server, 1, { photoCount: 1 });
+  const page = await openApp(await createTestUser(server), { path: '/chats' });
+  await page.route('**/v1/photos/**', (route) => route.abort());
+  await page.getByRole('tab', { name: 'Discover' }).click();
+  const topCard = page.getByTestId('top-card');
+  const photo = topCard.locator('img[src*="/full/"]');
+  // expo-image removes a photo that has failed, and keeps its placeholder.
+  await expect(topCard.locator('img[src*="/thumbnail/"]')).toHaveCount(1);
+  await expect(photo).toHaveCount(0);
+
+  await page.unroute('**/v1/photos/**');
+
+  await expect(photo).toHaveJSProperty('naturalWidth', 480);
+});
