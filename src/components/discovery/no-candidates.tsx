@@ -31,7 +31,7 @@ export default function NoCandidates(): ReactNode {
       <PillButton
         label="Edit preferences"
         variant={canWiden ? 'outlined' : 'primary'}
-        onPress={() => router.push('/preferences')}
+        onPress={() => router.navigate('/preferences')}
       />
       {suggestions?.hasPassedCandidates && (
         <PillButton

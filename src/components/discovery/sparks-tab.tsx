@@ -50,7 +50,12 @@ export default function SparksTab({ onStartSwiping }: { onStartSwiping: () => vo
       />
       {!hasGold && !isEmpty && (
         <ScreenFooter>
-          <PillButton label="See names with Gold" icon="creation" variant="gold" onPress={() => router.push('/gold')} />
+          <PillButton
+            label="See names with Gold"
+            icon="creation"
+            variant="gold"
+            onPress={() => router.navigate('/gold')}
+          />
         </ScreenFooter>
       )}
     </>

@@ -33,7 +33,12 @@ export default function ProfileSummary({ profile }: { profile: OwnProfile }): Re
           )}
         </View>
       </View>
-      <PillButton label="Edit profile" icon="pencil-outline" isCompact onPress={() => router.push('/edit-profile')} />
+      <PillButton
+        label="Edit profile"
+        icon="pencil-outline"
+        isCompact
+        onPress={() => router.navigate('/edit-profile')}
+      />
     </>
   );
 }

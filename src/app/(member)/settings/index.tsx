@@ -39,7 +39,7 @@ export default function SettingsScreen(): ReactNode {
         {LINK_GROUPS.map((links, groupIndex) => (
           <RowGroup key={groupIndex}>
             {links.map(({ icon, title, href }) => (
-              <ActionRow key={title} icon={icon} title={title} hasChevron onPress={() => router.push(href)} />
+              <ActionRow key={title} icon={icon} title={title} hasChevron onPress={() => router.navigate(href)} />
             ))}
           </RowGroup>
         ))}
