@@ -37,6 +37,20 @@ it('offers no check-in before a session opens', async () => {
   expect(screen.queryByRole('button', { name: 'Check in' })).toBeNull();
 });
 
+it('lists the later sessions', async () => {
+  const lobby = createLobby();
+  const laterSession: RushSession = {
+    ...OPEN_SESSION,
+    id: '00000000-0000-4000-8000-000000000011',
+    state: 'scheduled',
+    dateSeconds: 300,
+  };
+
+  renderLobby({ ...lobby, sessions: [...lobby.sessions, laterSession] });
+
+  expect(await screen.findByText(/5.minute dates/)).toBeOnTheScreen();
+});
+
 it('shows "Finding someone…" after a check-in', async () => {
   renderLobby(createLobby());
 

@@ -32,12 +32,8 @@ export default function HelloChoicePanel({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <ScrollView
-      bounces={false}
-      style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
-      contentContainerStyle={styles.content}
-    >
-      <View style={styles.header}>
+    <View style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+      <ScrollView bounces={false} contentContainerStyle={styles.header}>
         <View style={styles.text}>
           <AppText role="heading" variant="headlineSmall">
             Keep talking?
@@ -47,7 +43,7 @@ export default function HelloChoicePanel({
           </AppText>
         </View>
         <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={CHOICE_SECONDS} />
-      </View>
+      </ScrollView>
       <ErrorText message={error && getErrorMessage(error)} />
       <View style={styles.buttons}>
         <DelayedButton
@@ -66,13 +62,20 @@ export default function HelloChoicePanel({
           style={styles.button}
         />
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 0, margin: spacing.md, marginTop: 0, borderWidth: 1, borderRadius: radii.card },
-  content: { gap: spacing.md, padding: spacing.lg },
+  panel: {
+    flexShrink: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    margin: spacing.md,
+    marginTop: 0,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
   header: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
