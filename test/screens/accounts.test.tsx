@@ -49,7 +49,7 @@ describe('Welcome', () => {
 
   it('offers a new code after a countdown', async () => {
     await requestCode(new FakeTransport().setReply('POST /auth/codes', {}));
-    await screen.findByText('You can ask for a new code in 30 s');
+    await screen.findByText('You can ask for a new code in 0:30');
 
     await act(() => jest.advanceTimersByTimeAsync(30_000));
     await pressButton('Send a new code');

@@ -6,6 +6,7 @@ import ErrorText from '@/components/ui/error-text';
 import PillButton from '@/components/ui/pill-button';
 import { useRemainingSeconds } from '@/hooks/use-remaining-seconds';
 import { useRequestSignInCode } from '@/hooks/use-sign-in';
+import { formatCountdown } from '@/lib/countdown';
 import { getErrorMessage } from '@/lib/request-error';
 import { spacing } from '@/theme/tokens';
 
@@ -24,7 +25,7 @@ export default function ResendCodeButton({
   if (remainingSeconds > 0) {
     return (
       <AppText color="onSurfaceVariant" isCentered style={styles.countdown}>
-        You can ask for a new code in {remainingSeconds} s
+        You can ask for a new code in {formatCountdown(remainingSeconds)}
       </AppText>
     );
   }
