@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     include: ['{contract,dev,server,src,test}/**/*.test.ts'],
     exclude: ['**/node_modules/**', 'test/faults/**', 'test/screens/**'],
+    // Loading the server takes longer than most test files, so each worker loads it once.
+    isolate: false,
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },
