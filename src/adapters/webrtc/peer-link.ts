@@ -122,10 +122,16 @@ export class PeerLink {
 
     await this.connection.setRemoteDescription({ type: isOfferer ? 'answer' : 'offer', sdp });
     if (this.isClosed) return;
-    if (isFirstDescription) this.attachTracks();
-    if (isOfferer) return;
-    const answer = await this.connection.createAnswer();
-    await this.applyLocalDescription(number, answer.sdp ?? '');
+    // The answer goes first, because `createAnswer` would wait for each `replaceTrack`.
+    if (!isOfferer) await this.createAnswer(number);
+    if (isFirstDescription && !this.isClosed) this.attachTracks();
+  }
+
+  private async createAnswer(number: number): Promise<void> {
+    // The answerer's transceivers start as `recvonly`.
+    for (const transceiver of this.connection.getTransceivers()) transceiver.direction = 'sendrecv';
+    const { sdp = '' } = await this.connection.createAnswer();
+    await this.applyLocalDescription(number, sdp);
   }
 
   private async applyRemoteCandidates({ number, candidates }: Negotiation): Promise<void> {
@@ -140,8 +146,6 @@ export class PeerLink {
     for (const kind of TRACK_KINDS) {
       const transceiver = this.findTransceiver(kind);
       if (!transceiver?.receiver.track) throw new Error(`The remote description has no ${kind} section`);
-      // The answerer's transceivers start as `recvonly`.
-      transceiver.direction = 'sendrecv';
       void this.updateLocalTrack(kind);
       this.options.onRemoteTrack(transceiver.receiver.track);
     }
