@@ -1,4 +1,5 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme, so importing either bundles all of Paper.
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { type ColorRole, darkColors, lightColors } from '@/theme/colors';
 import { typeScale } from '@/theme/typography';
@@ -6,13 +7,15 @@ import { typeScale } from '@/theme/typography';
 export type AppTheme = MD3Theme & { colors: Record<ColorRole, string> };
 
 /** Sets Paper's remaining roles from ours, so that none of its default purple shows. */
-function createTheme(baseTheme: MD3Theme, colors: Record<ColorRole, string>, inversePrimary: string): AppTheme {
+function createTheme({ isDark }: { isDark: boolean }): AppTheme {
+  const [colors, inverseColors] = isDark ? [darkColors, lightColors] : [lightColors, darkColors];
   const { surface, surfaceVariant, onSurface } = colors;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: typeScale,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       onBackground: onSurface,
       tertiary: colors.gold,
@@ -23,7 +26,7 @@ function createTheme(baseTheme: MD3Theme, colors: Record<ColorRole, string>, inv
       onSurfaceDisabled: colors.outline,
       inverseSurface: onSurface,
       inverseOnSurface: colors.background,
-      inversePrimary,
+      inversePrimary: inverseColors.primary,
       elevation: {
         level0: 'transparent',
         level1: surface,
@@ -36,5 +39,5 @@ function createTheme(baseTheme: MD3Theme, colors: Record<ColorRole, string>, inv
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightColors, darkColors.primary);
-export const darkTheme = createTheme(MD3DarkTheme, darkColors, lightColors.primary);
+export const lightTheme = createTheme({ isDark: false });
+export const darkTheme = createTheme({ isDark: true });
