@@ -25,6 +25,8 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Pick<F
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    // A new connection must plan every statement again, which would slow the very burst that needs it.
+    idleTimeoutMillis: 0,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // Without probes, a connection whose peer has vanished would wait for its reply for ever.
     keepAlive: true,
