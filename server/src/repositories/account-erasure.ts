@@ -1,4 +1,4 @@
-import { executeStatement, type Queryable } from './database';
+import { executeStatement, type Queryable, type Transaction } from './database';
 
 /** Keeps only the id, which the other person's conversation and any report still refer to. */
 export async function anonymizeUser(db: Queryable, userId: string): Promise<void> {
@@ -26,4 +26,9 @@ export async function deletePersonalRows(db: Queryable, userId: string): Promise
      DELETE FROM profiles WHERE user_id = $1`,
     [userId],
   );
+}
+
+/** Waits for any other erasure to commit, so that of two partners who delete at once, one sees the other gone. */
+export async function lockErasures(db: Transaction): Promise<void> {
+  await executeStatement(db, "SELECT pg_advisory_xact_lock(hashtext('account_erasure'))");
 }

@@ -3,7 +3,7 @@ import { hashEmail } from './denylist';
 import { deleteUserPhotos } from './photo-cleanup';
 import { endSharedActivity } from './shared-activity';
 import { ApiError } from '../lib/api-error';
-import { anonymizeUser, deletePersonalRows } from '../repositories/account-erasure';
+import { anonymizeUser, deletePersonalRows, lockErasures } from '../repositories/account-erasure';
 import { runInTransaction, type Transaction } from '../repositories/database';
 import {
   deleteDenylistEntries,
@@ -24,9 +24,10 @@ export async function eraseAccount(context: ServiceContext, db: Transaction, use
   await deleteDiscoveryData(db, userId);
   db.afterCommit(() => context.emitter.disconnectUser(userId));
   await endSharedActivity(context, db, { userId, partnerId: null }, { keepsMatches: true });
+  await deleteUserPhotos(context, db, userId);
+  await lockErasures(db);
   // A conversation with no reader left starts its retention period.
   await endMatchesWithDeletedUsers(db, userId, context.clock.now());
-  await deleteUserPhotos(context, db, userId);
 }
 
 /** Denylists the address of a blocked or reported account, so deleting it escapes no moderator's decision. */

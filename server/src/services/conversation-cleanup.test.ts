@@ -42,6 +42,14 @@ it.each([
   },
 );
 
+it('ends a Match whose members delete their accounts at once', async () => {
+  const { firstUser, secondUser } = await createMatchedPair(server);
+
+  await Promise.all([firstUser, secondUser].map((user) => user.sendRequest('DELETE', '/me')));
+
+  expect(await server.queryRows('SELECT FROM matches WHERE ended_at IS NULL')).toEqual([]);
+});
+
 it("deletes an ended conversation's photos, except those on a profile", async () => {
   const { firstUser, conversationId } = await createMatchedPair(server);
   const chatPhoto = await uploadTestPhoto(firstUser);
