@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { Page, Route } from '@playwright/test';
 
 import { expect, test } from './fixtures';
@@ -9,6 +11,8 @@ import { waitUntil } from '../test/wait';
 
 const SHORT_DRAG_X = 70;
 const LONG_DRAG_X = 180;
+const NETWORK_DELAY_MS = 2_000;
+const SWIPE_INTERVAL_MS = 250;
 const CENTERED_TRANSFORM = 'matrix(1, 0, 0, 1, 0, 0)';
 
 async function listSavedKinds(server: TestServer): Promise<string[]> {
@@ -81,6 +85,33 @@ test('the next 30 cards and their photos are loaded before the first swipe', asy
     );
     await page.getByLabel('Pass', { exact: true }).dispatchEvent('click');
   }
+});
+
+test('with 2 s of delay on every API call, 30 quick swipes never leave the deck without a card', async ({
+  server,
+  openApp,
+}) => {
+  await createTestCandidates(server, 60);
+  const page = await openApp(await createTestUser(server), { path: '/chats', reducedMotion: 'reduce' });
+  await page.route('**/v1/**', (route) => sleep(NETWORK_DELAY_MS).then(() => route.continue()));
+  await page.getByRole('tab', { name: 'Discover' }).click();
+  const topCard = page.getByTestId('top-card');
+  await topCard.waitFor();
+  const observation = await page.evaluateHandle(() => {
+    const result = { wasDeckEmpty: false };
+    const checkDeck = () => (result.wasDeckEmpty ||= !document.querySelector('[data-testid=top-card]'));
+    new MutationObserver(checkDeck).observe(document.body, { subtree: true, childList: true });
+    return result;
+  });
+
+  for (let position = 1; position <= 30; position++) {
+    await page.getByLabel('Pass', { exact: true }).dispatchEvent('click');
+    await sleep(SWIPE_INTERVAL_MS);
+    await expect(topCard).toContainText(`Person ${position + 1},`);
+  }
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  expect(await observation.jsonValue()).toEqual({ wasDeckEmpty: false });
 });
 
 test('a restart without a connection shows the cached cards that were not swiped', async ({ server, openApp }) => {
