@@ -12,5 +12,7 @@ const sharedConfig = {
 
 export default {
   testTimeout: 120_000,
+  // The default would leave one of two cores idle, and each further worker loads the whole app.
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({ ...sharedConfig, preset: `jest-expo/${platform}` })),
 };

@@ -9,6 +9,8 @@ export default defineConfig({
     exclude: ['**/node_modules/**', 'test/faults/**', 'test/screens/**'],
     // Loading the server takes longer than most test files, so each worker loads it once.
     isolate: false,
+    // Each worker can hold 20 database connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },
