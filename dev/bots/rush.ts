@@ -44,7 +44,7 @@ export function createRushJob(bots: Bot[]): Job {
 
   async function checkInBots(context: ServiceContext): Promise<void> {
     const sessionId = await ensureOpenSession(context);
-    const queue = (await listQueuedUsers(context.pool, sessionId)).map(({ id }) => id);
+    const queue = (await listQueuedUsers(context.pool, sessionId, context.clock.now())).map(({ id }) => id);
     // Waiting for a second run gives two people the time to be paired with each other.
     for (const userId of queue.filter((queuedId) => previousQueue.includes(queuedId))) {
       const unpairedBot = botsById.get(userId);

@@ -6,10 +6,17 @@ import type { PairIndex } from './pairs';
 export interface QueuedUser {
   id: string;
   gender: Gender;
+  age: number;
   preferredGenders: Gender[];
+  ageMin: number;
+  ageMax: number;
   maxKm: number;
   /** The centre of the user's city as a point in space, in km. */
   position: { x: number; y: number; z: number };
+}
+
+function fitsGenderAndAge(viewer: QueuedUser, { gender, age }: QueuedUser): boolean {
+  return viewer.preferredGenders.includes(gender) && age >= viewer.ageMin && age <= viewer.ageMax;
 }
 
 /**
@@ -22,8 +29,8 @@ export function mayBeCompatible(first: QueuedUser, second: QueuedUser): boolean 
     Math.abs(first.position.x - second.position.x) <= maxKm &&
     Math.abs(first.position.y - second.position.y) <= maxKm &&
     Math.abs(first.position.z - second.position.z) <= maxKm &&
-    first.preferredGenders.includes(second.gender) &&
-    second.preferredGenders.includes(first.gender)
+    fitsGenderAndAge(first, second) &&
+    fitsGenderAndAge(second, first)
   );
 }
 

@@ -3,15 +3,16 @@ import type { Pair } from '../lib/pairs';
 import type { QueuedUser } from '../lib/rush-queue';
 
 /** Lists the users who can be paired now, from the front of the queue. */
-export function listQueuedUsers(db: Queryable, sessionId: string): Promise<QueuedUser[]> {
+export function listQueuedUsers(db: Queryable, sessionId: string, now: Date): Promise<QueuedUser[]> {
   return queryRows<QueuedUser>(
     db,
-    `SELECT user_id AS id, gender, genders AS "preferredGenders", max_km AS "maxKm",
+    `SELECT user_id AS id, gender, calculate_profile_age(date_of_birth, $2) AS age,
+            genders AS "preferredGenders", age_min AS "ageMin", age_max AS "ageMax", max_km AS "maxKm",
             json_build_object('x', earth -> 1, 'y', earth -> 2, 'z', earth -> 3) AS position
      FROM rush_queue JOIN profiles USING (user_id) JOIN preferences USING (user_id)
      WHERE session_id = $1
      ORDER BY queue_position`,
-    [sessionId],
+    [sessionId, now],
   );
 }
 

@@ -47,7 +47,7 @@ async function startDate(context: ServiceContext, session: RushSessionRow, playe
 
 /** A greedy scan: the user who has waited longest gets the compatible user who has waited longest. */
 async function pairQueuedUsers(context: ServiceContext, session: RushSessionRow): Promise<void> {
-  let queue = await listQueuedUsers(context.pool, session.id);
+  let queue = await listQueuedUsers(context.pool, session.id, context.clock.now());
   const pairingEndTime = getPairingEndTime(session);
   const pendingStarts: Promise<unknown>[] = [];
   for (let user = queue.shift(); user && context.clock.now() <= pairingEndTime; user = queue.shift()) {
