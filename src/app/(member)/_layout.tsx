@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import ChatSync from '@/components/chats/chat-sync';
+import ChatSync from '@/components/conversations/chat-sync';
 import DiscoveryHost from '@/components/discovery/discovery-host';
 import InviteHost from '@/components/invites/invite-host';
 import MatchHost from '@/components/matches/match-host';

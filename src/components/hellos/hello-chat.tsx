@@ -1,10 +1,10 @@
 import type { HelloSnapshot } from '@charmade/contract/hellos';
 import type { ReactNode } from 'react';
 
-import MessageComposer from '@/components/chats/message-composer';
-import MessageList from '@/components/chats/message-list';
 import HelloChoicePanel from '@/components/hellos/hello-choice-panel';
 import HelloGameInvite from '@/components/hellos/hello-game-invite';
+import MessageComposer from '@/components/messages/message-composer';
+import MessageList from '@/components/messages/message-list';
 import EmptyState from '@/components/ui/empty-state';
 import ErrorState from '@/components/ui/error-state';
 import { useAccount } from '@/hooks/use-account';

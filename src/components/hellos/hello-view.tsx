@@ -1,11 +1,11 @@
 import type { HelloSnapshot } from '@charmade/contract/hellos';
 import { type ReactNode, useState } from 'react';
 
-import ChatFrame from '@/components/chats/chat-frame';
 import HelloChat from '@/components/hellos/hello-chat';
 import HelloHeader from '@/components/hellos/hello-header';
 import HelloResult from '@/components/hellos/hello-result';
 import LeaveHelloSheet from '@/components/hellos/leave-hello-sheet';
+import ChatFrame from '@/components/messages/chat-frame';
 import SafetySheet from '@/components/safety/safety-sheet';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useHardwareBack } from '@/hooks/use-hardware-back';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import ConnectionNotice from '@/components/chats/connection-notice';
-import ConversationList from '@/components/chats/conversation-list';
+import ConnectionNotice from '@/components/conversations/connection-notice';
+import ConversationList from '@/components/conversations/conversation-list';
 import SafeScreen from '@/components/ui/safe-screen';
 import ScreenHeader from '@/components/ui/screen-header';
 

@@ -2,7 +2,7 @@ import { idParamsSchema } from '@charmade/contract/primitives';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import ConversationLoader from '@/components/chats/conversation-loader';
+import ConversationLoader from '@/components/conversations/conversation-loader';
 
 export default function ConversationScreen(): ReactNode {
   // A link can hold any text, and the id becomes part of request paths.

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { pickPhotos } from '@/adapters/photo-library';
-import MessageComposer from '@/components/chats/message-composer';
+import MessageComposer from '@/components/messages/message-composer';
 import { useTypingAnnouncer } from '@/hooks/use-typing';
 import type { PendingMessage } from '@/lib/pending-messages';
 import { createUnreadablePhotoError } from '@/repositories/photos';

@@ -2,10 +2,10 @@ import type { SystemEvent } from '@charmade/contract/messages';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import DeliveryStatus from '@/components/chats/delivery-status';
-import PhotoBubble from '@/components/chats/photo-bubble';
-import SystemMessage from '@/components/chats/system-message';
-import TextBubble from '@/components/chats/text-bubble';
+import DeliveryStatus from '@/components/messages/delivery-status';
+import PhotoBubble from '@/components/messages/photo-bubble';
+import SystemMessage from '@/components/messages/system-message';
+import TextBubble from '@/components/messages/text-bubble';
 import AppText from '@/components/ui/app-text';
 import RoundIconButton from '@/components/ui/round-icon-button';
 import { formatTimeHeading } from '@/lib/message-labels';

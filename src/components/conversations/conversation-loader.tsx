@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import ConversationView from '@/components/chats/conversation-view';
-import EndedConversation from '@/components/chats/ended-conversation';
+import ConversationView from '@/components/conversations/conversation-view';
+import EndedConversation from '@/components/conversations/ended-conversation';
 import SafetySheet from '@/components/safety/safety-sheet';
 import ErrorState from '@/components/ui/error-state';
 import LoadingState from '@/components/ui/loading-state';

@@ -4,8 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AdPlacement from '@/components/ads/ad-placement';
-import ConversationListSkeleton from '@/components/chats/conversation-list-skeleton';
-import ConversationRow from '@/components/chats/conversation-row';
+import ConversationListSkeleton from '@/components/conversations/conversation-list-skeleton';
+import ConversationRow from '@/components/conversations/conversation-row';
 import EmptyState from '@/components/ui/empty-state';
 import ErrorState from '@/components/ui/error-state';
 import PillButton from '@/components/ui/pill-button';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ROW_AVATAR_SIZE } from '@/components/chats/conversation-row';
+import { ROW_AVATAR_SIZE } from '@/components/conversations/conversation-row';
 import SkeletonBlock from '@/components/ui/skeleton-block';
 import { radii, spacing } from '@/theme/tokens';
 

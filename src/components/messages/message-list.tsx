@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import MessageRow, { type MessageActions } from '@/components/chats/message-row';
+import MessageRow, { type MessageActions } from '@/components/messages/message-row';
 import { buildTimeline, type TimelineItem } from '@/lib/message-timeline';
 import type { PendingMessage } from '@/lib/pending-messages';
 import { spacing } from '@/theme/tokens';

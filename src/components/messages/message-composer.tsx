@@ -2,7 +2,7 @@ import { messageBodySchema } from '@charmade/contract/messages';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import GrowingTextField from '@/components/chats/growing-text-field';
+import GrowingTextField from '@/components/messages/growing-text-field';
 import ErrorText from '@/components/ui/error-text';
 import RoundIconButton from '@/components/ui/round-icon-button';
 import { getErrorMessage } from '@/lib/request-error';
