@@ -5,7 +5,9 @@ import { expect, it } from 'vitest';
 
 import { setUpFixtureServer, spawnProcessForTest } from './fixture-server';
 import { findFreePort, LOOPBACK_HOST } from './processes';
+import { runInTransaction } from '../../server/src/repositories/database';
 import { sendRequest } from '../http';
+import { waitForLockWaiters } from '../locks';
 import { countStoredPhotos, createTestImage } from '../photos';
 import { createTestUser } from '../users';
 
@@ -54,5 +56,22 @@ it('refuses an upload that is cut halfway, and keeps no photo', async () => {
   await serverProcess.stop();
 
   expect(String(response)).toMatch(/^HTTP\/1.1 400/);
+  expect(await countStoredPhotos(fixtureServer)).toEqual({ rowCount: 0, fileCount: 0 });
+});
+
+it('deletes the files of an upload whose process was killed before the commit', async () => {
+  const serverProcess = await spawnProcessForTest(fixtureServer);
+  const accessToken = await createUploaderToken();
+  await runInTransaction(fixtureServer.context.pool, async (db) => {
+    await db.query({ text: 'SELECT FROM users FOR UPDATE' });
+    sendRequest(serverProcess, 'POST', '/me/photos', { body: jpeg, accessToken }).catch(() => {});
+    await waitForLockWaiters(fixtureServer, 1);
+    await serverProcess.stop('SIGKILL');
+  });
+  expect(await countStoredPhotos(fixtureServer)).toEqual({ rowCount: 0, fileCount: 2 });
+  fixtureServer.clock.advanceSeconds(900);
+
+  await fixtureServer.runCleanupJobs();
+
   expect(await countStoredPhotos(fixtureServer)).toEqual({ rowCount: 0, fileCount: 0 });
 });

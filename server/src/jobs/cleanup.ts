@@ -4,7 +4,7 @@ import { deleteOldConversations } from '../services/conversation-cleanup';
 import { deleteOldEvidence } from '../services/evidence-cleanup';
 import { deleteOldGames, deleteOldRushSessions } from '../services/game-cleanup';
 import { deleteOldHellosAndInvites } from '../services/hello-cleanup';
-import { deleteUnusedPhotos } from '../services/photo-cleanup';
+import { deleteOrphanedPhotoFiles, deleteUnusedPhotos } from '../services/photo-cleanup';
 import { deleteExpiredCredentials } from '../services/session-cleanup';
 
 const CLEANUP_INTERVAL_MS = 5 * 60 * 1000;
@@ -16,6 +16,7 @@ export const cleanupJobs: Job[] = [
   deleteOldGames,
   deleteOldHellosAndInvites,
   deleteOldRushSessions,
+  deleteOrphanedPhotoFiles,
   deleteUnusedPhotos,
   eraseExpiredAgeLocks,
 ].map((run) => ({ run, intervalMs: CLEANUP_INTERVAL_MS }));

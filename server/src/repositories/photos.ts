@@ -1,4 +1,4 @@
-import { executeStatement, type Queryable, queryOptionalRow, queryRows } from './database';
+import { executeStatement, type Queryable, queryOptionalRow, queryRows, type Transaction } from './database';
 
 async function queryPhotoIds(db: Queryable, text: string, values: unknown[]): Promise<string[]> {
   const rows = await queryRows<{ id: string }>(db, text, values);
@@ -78,25 +78,17 @@ export function listOwnedPhotoIds(db: Queryable, ownerId: string): Promise<strin
   return queryPhotoIds(db, 'SELECT id FROM photos WHERE owner_id = $1', [ownerId]);
 }
 
-/** Deletes the owner's unused photos except the newest `keptCount`, and returns the deleted ids. */
-export function deleteSurplusPhotoRows(db: Queryable, ownerId: string, keptCount: number): Promise<string[]> {
+/** Locks the owner's unused photos except the newest `keptCount`, and returns their ids. */
+export function lockSurplusPhotos(db: Transaction, ownerId: string, keptCount: number): Promise<string[]> {
   return queryPhotoIds(
     db,
-    `DELETE FROM photos
-     WHERE id = ANY(ARRAY(SELECT id FROM photos WHERE owner_id = $1 AND unused_since IS NOT NULL
-                          ORDER BY unused_since DESC OFFSET $2 FOR UPDATE))
-     RETURNING id`,
+    `SELECT id FROM photos WHERE owner_id = $1 AND unused_since IS NOT NULL
+     ORDER BY unused_since DESC OFFSET $2 FOR UPDATE`,
     [ownerId, keptCount],
   );
 }
 
-/** Returns the deleted ids. It skips a locked row, which a concurrent request is about to use or delete. */
-export function deletePhotoRowsUnusedBefore(db: Queryable, cutoff: Date): Promise<string[]> {
-  return queryPhotoIds(
-    db,
-    `DELETE FROM photos
-     WHERE id = ANY(ARRAY(SELECT id FROM photos WHERE unused_since <= $1 FOR UPDATE SKIP LOCKED))
-     RETURNING id`,
-    [cutoff],
-  );
+/** Returns the ids. It skips a locked row, which a concurrent request is about to use or delete. */
+export function lockPhotosUnusedBefore(db: Transaction, cutoff: Date): Promise<string[]> {
+  return queryPhotoIds(db, 'SELECT id FROM photos WHERE unused_since <= $1 FOR UPDATE SKIP LOCKED', [cutoff]);
 }

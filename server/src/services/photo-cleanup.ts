@@ -1,23 +1,25 @@
 import { subHours } from 'date-fns';
 
 import type { ServiceContext } from './context';
-import type { Transaction } from '../repositories/database';
-import { deletePhotoRows, deletePhotoRowsUnusedBefore, listOwnedPhotoIds } from '../repositories/photos';
+import { processDueItems } from './due-items';
+import { runInTransaction, type Transaction } from '../repositories/database';
+import { claimFileDeletion, listDueFileDeletions, scheduleFileDeletions } from '../repositories/photo-file-deletions';
+import { deletePhotoRows, listOwnedPhotoIds, lockPhotosUnusedBefore } from '../repositories/photos';
 
 const UNUSED_PHOTO_RETENTION_HOURS = 24;
 
-/** Logs a failure instead of throwing it: without its row, a file can no longer be served. */
-export async function deletePhotoFiles(context: ServiceContext, photoIds: string[]): Promise<void> {
-  for (const photoId of photoIds) {
-    await context.photoStore
-      .deletePhoto(photoId)
-      .catch((error: unknown) => context.logger.error({ err: error, photoId }, 'photo files could not be deleted'));
-  }
+/** Runs the file deletions that are scheduled for `photoIds`. One that fails is logged, and stays scheduled. */
+export function deletePhotoFiles(context: ServiceContext, photoIds: string[]): Promise<void> {
+  return processDueItems(context, photoIds, async (db, photoId) => {
+    if (await claimFileDeletion(db, photoId)) await context.photoStore.deletePhoto(photoId);
+  });
 }
 
 /** Deletes the rows in the caller's transaction, and the files after its commit. */
 export async function deletePhotos(context: ServiceContext, db: Transaction, photoIds: string[]): Promise<void> {
+  if (photoIds.length === 0) return;
   await deletePhotoRows(db, photoIds);
+  await scheduleFileDeletions(db, photoIds, context.clock.now());
   db.afterCommit(() => deletePhotoFiles(context, photoIds));
 }
 
@@ -28,5 +30,15 @@ export async function deleteUserPhotos(context: ServiceContext, db: Transaction,
 
 export async function deleteUnusedPhotos(context: ServiceContext): Promise<void> {
   const cutoff = subHours(context.clock.now(), UNUSED_PHOTO_RETENTION_HOURS);
-  await deletePhotoFiles(context, await deletePhotoRowsUnusedBefore(context.pool, cutoff));
+  await runInTransaction(context.pool, async (db) =>
+    deletePhotos(context, db, await lockPhotosUnusedBefore(db, cutoff)),
+  );
+}
+
+/**
+ * Deletes the files that a killed process or a storage failure left behind.
+ * It never scans the directory, so an empty or a wrong database cannot cause the loss of photos.
+ */
+export async function deleteOrphanedPhotoFiles(context: ServiceContext): Promise<void> {
+  await deletePhotoFiles(context, await listDueFileDeletions(context.pool, context.clock.now()));
 }

@@ -1,18 +1,25 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Photo, PhotoSize } from '@charmade/contract/photos';
+import { addMinutes } from 'date-fns';
 
 import type { ServiceContext } from './context';
-import { deletePhotoFiles } from './photo-cleanup';
+import { deletePhotoFiles, deletePhotos } from './photo-cleanup';
 import { lockActiveUser } from './user-lock';
 import { ApiError } from '../lib/api-error';
 import { convertPhoto } from '../lib/photo-conversion';
 import { readPhotoToken, toPhoto } from '../lib/photo-urls';
 import { type Queryable, runInTransaction } from '../repositories/database';
-import { deleteSurplusPhotoRows, findVisiblePhoto, insertUnusedPhoto, markPhotosUsed } from '../repositories/photos';
+import { claimFileDeletion, scheduleFileDeletions } from '../repositories/photo-file-deletions';
+import { findVisiblePhoto, insertUnusedPhoto, lockSurplusPhotos, markPhotosUsed } from '../repositories/photos';
 
 // A further upload replaces the oldest unused one, which bounds storage without ever locking a user out.
 const MAX_UNUSED_PHOTO_COUNT = 30;
+const WRITE_TIMEOUT_MINUTES = 10;
+
+function createStorageError(): ApiError {
+  return new ApiError(503, 'photo_storage_unavailable', "We can't save photos right now. Try again in a moment.");
+}
 
 async function writePhotoFiles(
   context: ServiceContext,
@@ -23,22 +30,28 @@ async function writePhotoFiles(
     await context.photoStore.writePhoto(photoId, jpegs);
   } catch (error) {
     context.logger.error({ err: error }, 'photo files could not be written');
-    throw new ApiError(503, 'photo_storage_unavailable', "We can't save photos right now. Try again in a moment.");
+    throw createStorageError();
   }
 }
 
 function recordUpload(context: ServiceContext, ownerId: string, photoId: string): Promise<void> {
   return runInTransaction(context.pool, async (db) => {
+    if (!(await claimFileDeletion(db, photoId))) {
+      // The write timed out and the cleanup job ran the deletion, possibly before the last file was written.
+      await context.photoStore.deletePhoto(photoId);
+      throw createStorageError();
+    }
     await lockActiveUser(db, ownerId);
-    const surplusIds = await deleteSurplusPhotoRows(db, ownerId, MAX_UNUSED_PHOTO_COUNT - 1);
+    await deletePhotos(context, db, await lockSurplusPhotos(db, ownerId, MAX_UNUSED_PHOTO_COUNT - 1));
     await insertUnusedPhoto(db, photoId, ownerId, context.clock.now());
-    db.afterCommit(() => deletePhotoFiles(context, surplusIds));
   });
 }
 
 export async function uploadPhoto(context: ServiceContext, ownerId: string, bytes: Buffer): Promise<Photo> {
   const jpegs = await convertPhoto(bytes);
   const photoId = randomUUID();
+  // The commit of `recordUpload` cancels this deletion, so the files of a process that is killed earlier do not stay.
+  await scheduleFileDeletions(context.pool, [photoId], addMinutes(context.clock.now(), WRITE_TIMEOUT_MINUTES));
   try {
     await writePhotoFiles(context, photoId, jpegs);
     await recordUpload(context, ownerId, photoId);
