@@ -47,6 +47,21 @@ describe('Welcome', () => {
     expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
   });
 
+  it('lets an address at its hourly limit enter a code that was mailed earlier', async () => {
+    const refusal = { code: 'rate_limited', message: 'We can send 5 codes an hour to one address.' };
+    const transport = new FakeTransport().setReply('POST /auth/codes', refusal, 429);
+    await requestCode(transport);
+    await pressButton('I already have a code');
+
+    fireEvent.changeText(await screen.findByLabelText('Six-digit code'), '004217');
+
+    await screen.findByText("Can't connect");
+    expect(transport.sentRequests.at(-1)).toMatchObject({
+      route: 'POST /auth/sessions',
+      body: { email: 'ana@example.com', code: '004217' },
+    });
+  });
+
   it('offers a new code after a countdown', async () => {
     await requestCode(new FakeTransport().setReply('POST /auth/codes', {}));
     await screen.findByText('You can ask for a new code in 0:30');

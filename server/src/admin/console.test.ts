@@ -105,6 +105,15 @@ describe('sign-in', () => {
     expect(server.inbox.mails).toEqual([]);
   });
 
+  it('shows the code form to an address at its hourly limit', async () => {
+    const client = createAdminClient(server);
+    for (let count = 0; count < 5; count += 1) await client.submitForm('/sign-in', { email: EMAIL });
+
+    const reply = await client.submitForm('/sign-in', { email: EMAIL });
+
+    expect(reply).toMatchObject({ status: 429, html: expect.stringMatching(/name="code".+5 codes an hour/s) });
+  });
+
   it("refuses the same address's code for the app", async () => {
     await upsertStaff(server.context.pool, EMAIL, 'moderator');
     const code = await requestSignInCode(server, EMAIL);

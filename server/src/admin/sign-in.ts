@@ -9,6 +9,9 @@ import { requestStaffCode, signInStaff, signOutStaff } from '../services/staff-s
 const EMAIL_PAGE_TITLE = 'Staff sign-in';
 const CODE_PAGE_TITLE = 'Check your email';
 
+const renderEmailError = createErrorPageHandler('sign-in', EMAIL_PAGE_TITLE);
+const renderCodeError = createErrorPageHandler('sign-in-code', CODE_PAGE_TITLE);
+
 export const signInPages: RoutePlugin = async (app, { context }) => {
   app.get('/sign-in', { config: { access: 'public' } }, (_request, reply) =>
     renderPage(reply, 'sign-in', { title: EMAIL_PAGE_TITLE, form: {} }),
@@ -19,7 +22,11 @@ export const signInPages: RoutePlugin = async (app, { context }) => {
     {
       config: { access: 'public' },
       schema: { body: codeRequestSchema },
-      errorHandler: createErrorPageHandler('sign-in', EMAIL_PAGE_TITLE),
+      // At the hourly limit, a code that was mailed earlier can still be entered.
+      errorHandler: (error, request, reply) =>
+        error.code === 'rate_limited'
+          ? renderCodeError(error, request, reply)
+          : renderEmailError(error, request, reply),
     },
     async (request, reply) => {
       await requestStaffCode(context, request.body.email, request.ip);
@@ -32,10 +39,10 @@ export const signInPages: RoutePlugin = async (app, { context }) => {
     {
       config: { access: 'public' },
       schema: { body: credentialsSchema },
-      errorHandler: createErrorPageHandler('sign-in-code', CODE_PAGE_TITLE),
+      errorHandler: renderCodeError,
     },
     async (request, reply) => {
-      const token = await signInStaff(context, request.body);
+      const token = await signInStaff(context, request.body, request.ip);
       return reply.setCookie(SESSION_COOKIE, token).redirect('/admin', 303);
     },
   );

@@ -1,10 +1,5 @@
 import { executeStatement, type Queryable, queryOptionalRow } from './database';
-
-/** A session holds `nextHash` already when the reply to its last refresh was lost. */
-export interface RefreshTokenHashes {
-  currentHash: Buffer;
-  nextHash: Buffer;
-}
+import type { RefreshTokenHashes } from '../lib/refresh-tokens';
 
 export async function insertSession(db: Queryable, userId: string, tokenHash: Buffer, expiresAt: Date): Promise<void> {
   await executeStatement(db, 'INSERT INTO sessions (refresh_token_hash, user_id, expires_at) VALUES ($1, $2, $3)', [
@@ -14,7 +9,7 @@ export async function insertSession(db: Queryable, userId: string, tokenHash: Bu
   ]);
 }
 
-/** Returns null when no unexpired session has either hash. */
+/** Returns null when no unexpired session holds one of `hashes.validHashes`. */
 export function rotateSession(
   db: Queryable,
   hashes: RefreshTokenHashes,
@@ -23,17 +18,33 @@ export function rotateSession(
 ): Promise<{ userId: string } | null> {
   return queryOptionalRow(
     db,
-    `UPDATE sessions SET refresh_token_hash = $2, expires_at = $4
-     WHERE refresh_token_hash IN ($1, $2) AND expires_at > $3
+    `UPDATE sessions SET refresh_token_hash = $2, family_hash = $3, rotated_at = $4, expires_at = $5
+     WHERE refresh_token_hash = ANY($1) AND expires_at > $4
      RETURNING user_id AS "userId"`,
-    [hashes.currentHash, hashes.nextHash, now, expiresAt],
+    [hashes.validHashes, hashes.nextHash, hashes.familyHash, now, expiresAt],
+  );
+}
+
+/** Deletes the token's unexpired session, unless its latest rotation superseded that token after `graceStart`. */
+export function deleteReplayedSession(
+  db: Queryable,
+  hashes: RefreshTokenHashes,
+  now: Date,
+  graceStart: Date,
+): Promise<{ userId: string } | null> {
+  return queryOptionalRow(
+    db,
+    `DELETE FROM sessions
+     WHERE family_hash = $1 AND expires_at > $3 AND NOT (refresh_token_hash = $2 AND rotated_at > $4)
+     RETURNING user_id AS "userId"`,
+    [hashes.familyHash, hashes.supersedingHash, now, graceStart],
   );
 }
 
 export async function deleteSession(db: Queryable, hashes: RefreshTokenHashes): Promise<void> {
-  await executeStatement(db, 'DELETE FROM sessions WHERE refresh_token_hash IN ($1, $2)', [
-    hashes.currentHash,
-    hashes.nextHash,
+  await executeStatement(db, 'DELETE FROM sessions WHERE refresh_token_hash = ANY($1) OR family_hash = $2', [
+    hashes.validHashes,
+    hashes.familyHash,
   ]);
 }
 

@@ -1,4 +1,4 @@
-import { executeStatement, type Queryable, queryOneRow, queryOptionalRow, type Transaction } from './database';
+import { executeStatement, type Queryable, queryOneRow, queryRows, type Transaction } from './database';
 
 export interface CodeRequester {
   recipientHash: Buffer;
@@ -27,7 +27,7 @@ export function countCodesSince(
 }
 
 /** Returns the id of the new row. */
-export async function insertCode(
+export async function insertPendingCode(
   db: Queryable,
   requester: CodeRequester,
   codeHash: Buffer,
@@ -35,27 +35,51 @@ export async function insertCode(
 ): Promise<string> {
   const row = await queryOneRow<{ id: string }>(
     db,
-    `INSERT INTO sign_in_codes (recipient_hash, ip_address_hash, code_hash, created_at)
-     VALUES ($1, $2, $3, $4)
+    `INSERT INTO sign_in_codes (recipient_hash, ip_address_hash, code_hash, created_at, is_pending)
+     VALUES ($1, $2, $3, $4, true)
      RETURNING id`,
     [requester.recipientHash, requester.ipAddressHash, codeHash, now],
   );
   return row.id;
 }
 
-/** Counts an attempt at the recipient's latest code. Returns null when that code is missing, used, void or expired. */
-export function recordCodeAttempt(
+export async function activateCode(db: Queryable, codeId: string): Promise<void> {
+  await executeStatement(db, 'UPDATE sign_in_codes SET is_pending = false WHERE id = $1', [codeId]);
+}
+
+/**
+ * Counts an attempt at each of the recipient's codes that `requester` can still try, and returns a row for each.
+ * A code's limit depends on whether it was requested from the same network. A used code voids the earlier ones.
+ */
+export function recordCodeAttempts(
   db: Queryable,
-  attempt: { recipientHash: Buffer; codeHash: Buffer; issuedAfter: Date; maxAttemptCount: number },
-): Promise<{ isCorrect: boolean; attemptCount: number } | null> {
-  return queryOptionalRow(
+  requester: CodeRequester,
+  attempt: { codeHash: Buffer; issuedAfter: Date; maxCounts: { sameNetwork: number; otherNetwork: number } },
+): Promise<{ isCorrect: boolean; isLastAttempt: boolean }[]> {
+  const { codeHash, issuedAfter, maxCounts } = attempt;
+  return queryRows(
     db,
-    `UPDATE sign_in_codes
-     SET attempt_count = attempt_count + 1, is_used = (code_hash = $2)
-     WHERE id = (SELECT max(id) FROM sign_in_codes WHERE recipient_hash = $1)
-       AND NOT is_used AND created_at > $3 AND attempt_count < $4
-     RETURNING is_used AS "isCorrect", attempt_count AS "attemptCount"`,
-    [attempt.recipientHash, attempt.codeHash, attempt.issuedAfter, attempt.maxAttemptCount],
+    `WITH unused_codes AS (
+       SELECT id, CASE WHEN ip_address_hash = $2 THEN $5::int ELSE $6::int END AS max_attempt_count
+       FROM sign_in_codes
+       WHERE recipient_hash = $1 AND created_at > $4 AND NOT is_pending AND NOT is_used
+         AND id > ALL(SELECT id FROM sign_in_codes WHERE recipient_hash = $1 AND is_used)
+       ORDER BY id
+       FOR UPDATE
+     )
+     UPDATE sign_in_codes
+     SET attempt_count = attempt_count + 1, is_used = (code_hash = $3)
+     FROM unused_codes
+     WHERE sign_in_codes.id = unused_codes.id AND attempt_count < max_attempt_count
+     RETURNING is_used AS "isCorrect", attempt_count = max_attempt_count AS "isLastAttempt"`,
+    [
+      requester.recipientHash,
+      requester.ipAddressHash,
+      codeHash,
+      issuedAfter,
+      maxCounts.sameNetwork,
+      maxCounts.otherNetwork,
+    ],
   );
 }
 

@@ -1,20 +1,32 @@
+import { randomUUID } from 'node:crypto';
+
 import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { sendRequest } from '../../../test/http';
+import { createOutdatedDatabase } from '../../../test/migrations';
+import { TEST_SETTINGS } from '../../../test/server';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestSession, signInByEmail } from '../../../test/sessions';
 import { createTestUser } from '../../../test/users';
+import { createKeyedHash } from '../lib/keyed-hash';
 
 const EMAIL = 'ana.silva@example.com';
 
 const server = await setUpTestServer();
 
-const refreshTokens = (refreshToken: string) =>
-  sendRequest(server, 'POST', '/auth/refresh', { body: { refreshToken } });
+const refreshTokens = (refreshToken: string, target = server) =>
+  sendRequest(target, 'POST', '/auth/refresh', { body: { refreshToken } });
 const signOut = (refreshToken: string) => sendRequest(server, 'POST', '/auth/sign-out', { body: { refreshToken } });
 const getAccount = (accessToken: string) => sendRequest(server, 'GET', '/me', { accessToken });
 const startSession = async () => createTestSession(server, (await createTestUser(server, { hasProfile: false })).id);
+
+/** Refreshes `refreshCount` times in turn, and returns the last refresh token. */
+async function rotateToken(refreshToken: string, refreshCount: number, target = server): Promise<string> {
+  if (refreshCount === 0) return refreshToken;
+  const { body } = await refreshTokens(refreshToken, target);
+  return rotateToken(body.refreshToken, refreshCount - 1, target);
+}
 
 describe('an access token', () => {
   it.each([
@@ -52,6 +64,22 @@ describe('POST /auth/refresh', () => {
     expect(await refreshTokens(refreshToken)).toEqual({ status: 200, body: lostReply.body });
   });
 
+  it('repeats a refresh whose reply was lost a month ago', async () => {
+    const refreshToken = await rotateToken((await startSession()).refreshToken, 1);
+    await refreshTokens(refreshToken);
+    server.clock.advanceSeconds(30 * secondsInDay);
+
+    expect((await refreshTokens(refreshToken)).status).toBe(200);
+  });
+
+  it('gives concurrent refreshes with one token the same reply', async () => {
+    const refreshToken = await rotateToken((await startSession()).refreshToken, 1);
+
+    const replies = await Promise.all(Array.from({ length: 5 }, () => refreshTokens(refreshToken)));
+
+    expect(replies).toEqual(Array(5).fill({ status: 200, body: replies[0]?.body }));
+  });
+
   it('refuses a token once the next one has been used', async () => {
     const { refreshToken } = await startSession();
     const { body } = await refreshTokens(refreshToken);
@@ -73,6 +101,91 @@ describe('POST /auth/refresh', () => {
   });
 });
 
+describe('a superseded refresh token', () => {
+  it.each([0, 3])('that %i refreshes preceded ends its session 20 refreshes later', async (refreshCount) => {
+    const replayedToken = await rotateToken((await startSession()).refreshToken, refreshCount);
+    const latestToken = await rotateToken(replayedToken, 20);
+
+    await refreshTokens(replayedToken);
+
+    expect((await refreshTokens(latestToken)).status).toBe(401);
+  });
+
+  it.each([
+    [59, 200],
+    [60, 401],
+  ])("that arrives %i s after the next one leaves the session's refresh a %i", async (delaySeconds, expectedStatus) => {
+    const { refreshToken } = await startSession();
+    const latestToken = await rotateToken(refreshToken, 2);
+    server.clock.advanceSeconds(delaySeconds);
+
+    await refreshTokens(refreshToken);
+
+    expect((await refreshTokens(latestToken)).status).toBe(expectedStatus);
+  });
+
+  it("ends none of the user's other sessions", async () => {
+    const [replayedSession, otherSession] = [await signInByEmail(server, EMAIL), await signInByEmail(server, EMAIL)];
+    const otherToken = await rotateToken(otherSession.refreshToken, 1);
+    await rotateToken(replayedSession.refreshToken, 3);
+
+    await refreshTokens(replayedSession.refreshToken);
+
+    expect((await refreshTokens(otherToken)).status).toBe(200);
+  });
+
+  it("closes the user's sockets", async () => {
+    const user = await createTestUser(server, { hasProfile: false });
+    const { refreshToken } = await createTestSession(server, user.id);
+    await rotateToken(refreshToken, 3);
+    await user.connectSocket();
+
+    await refreshTokens(refreshToken);
+
+    await expect.poll(() => server.io.sockets.sockets.size).toBe(0);
+  });
+});
+
+describe('a session of release 1.0.0', () => {
+  const secret = TEST_SETTINGS.TOKEN_SECRET;
+  const clientToken = 'Zm9ydHktdGhyZWUtY2hhcmFjdGVycy1vZi1iYXNlNjQ';
+  const nextToken = createKeyedHash(secret, 'refresh-token-rotation', clientToken).toString('base64url');
+
+  async function startServerWithSession(storedToken: string) {
+    const database = await createOutdatedDatabase('0014_notification_settings');
+    const userId = randomUUID();
+    await database.pool.query("INSERT INTO users (id, auth_id, created_at) VALUES ($1, $2, '2026-06-01')", [
+      userId,
+      EMAIL,
+    ]);
+    await database.pool.query(
+      "INSERT INTO sessions (refresh_token_hash, user_id, expires_at) VALUES ($1, $2, '2026-08-30')",
+      [createKeyedHash(secret, 'refresh-token', storedToken), userId],
+    );
+    return database.startUpgradedServer();
+  }
+
+  it.each([
+    ['received', clientToken],
+    ['lost', nextToken],
+  ])('keeps refreshing when its last reply was %s', async (_description, storedToken) => {
+    const upgradedServer = await startServerWithSession(storedToken);
+
+    const refreshToken = await rotateToken(clientToken, 1, upgradedServer);
+
+    expect((await refreshTokens(refreshToken, upgradedServer)).status).toBe(200);
+  });
+
+  it('ends when its token is replayed', async () => {
+    const upgradedServer = await startServerWithSession(clientToken);
+    const latestToken = await rotateToken(clientToken, 3, upgradedServer);
+
+    await refreshTokens(clientToken, upgradedServer);
+
+    expect((await refreshTokens(latestToken, upgradedServer)).status).toBe(401);
+  });
+});
+
 describe('POST /auth/sign-out', () => {
   it("ends that session and none of the user's others", async () => {
     const sessions = [await signInByEmail(server, EMAIL), await signInByEmail(server, EMAIL)] as const;
@@ -81,6 +194,15 @@ describe('POST /auth/sign-out', () => {
 
     const replies = await Promise.all(sessions.map(({ refreshToken }) => refreshTokens(refreshToken)));
     expect(replies.map(({ status }) => status)).toEqual([401, 200]);
+  });
+
+  it('ends a session that another client has refreshed since', async () => {
+    const { refreshToken } = await startSession();
+    const latestToken = await rotateToken(refreshToken, 2);
+
+    await signOut(refreshToken);
+
+    expect((await refreshTokens(latestToken)).status).toBe(401);
   });
 
   it('ends a session whose last refresh reply was lost', async () => {

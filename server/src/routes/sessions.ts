@@ -37,7 +37,7 @@ export const sessionRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: sessionTokensSchema },
       },
     },
-    (request) => signIn(context, request.body),
+    (request) => signIn(context, request.body, request.ip),
   );
 
   app.post(

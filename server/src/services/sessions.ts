@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Credentials, SessionTokens } from '@charmade/contract/sessions';
-import { addDays } from 'date-fns';
+import { addDays, subSeconds } from 'date-fns';
 
 import { eraseAccount } from './account-erasure';
 import type { ServiceContext } from './context';
@@ -9,12 +9,20 @@ import { applyDenylistToNewUser } from './denylist';
 import { consumeSignInCode } from './sign-in-codes';
 import { createUnauthorizedError } from '../lib/access';
 import { signAccessToken } from '../lib/access-tokens';
-import { deriveNextRefreshToken, generateRefreshToken, hashRefreshToken } from '../lib/refresh-tokens';
+import {
+  deriveNextRefreshToken,
+  deriveRefreshTokenHashes,
+  generateRefreshToken,
+  hashRefreshToken,
+  type RefreshTokenHashes,
+} from '../lib/refresh-tokens';
 import { type Queryable, runInTransaction, type Transaction } from '../repositories/database';
-import { deleteSession, insertSession, type RefreshTokenHashes, rotateSession } from '../repositories/sessions';
+import { deleteReplayedSession, deleteSession, insertSession, rotateSession } from '../repositories/sessions';
 import { upsertUser } from '../repositories/users';
 
 const SESSION_IDLE_TIMEOUT_DAYS = 90;
+// A repeated refresh can be overtaken by the next one, and then looks like a replay.
+const REPLAY_GRACE_SECONDS = 60;
 
 /** Returns the id of the account with `email`, which it creates at the first sign-in. */
 async function findOrCreateUser(context: ServiceContext, db: Transaction, email: string): Promise<string> {
@@ -31,13 +39,6 @@ async function findOrCreateUser(context: ServiceContext, db: Transaction, email:
   return user.id;
 }
 
-function hashTokenAndNext(secret: string, refreshToken: string): RefreshTokenHashes {
-  return {
-    currentHash: hashRefreshToken(secret, refreshToken),
-    nextHash: hashRefreshToken(secret, deriveNextRefreshToken(secret, refreshToken)),
-  };
-}
-
 export async function createSession(context: ServiceContext, db: Queryable, userId: string): Promise<SessionTokens> {
   const { tokenSecret } = context.config;
   const now = context.clock.now();
@@ -46,20 +47,36 @@ export async function createSession(context: ServiceContext, db: Queryable, user
   return { accessToken: await signAccessToken(tokenSecret, userId, now), refreshToken };
 }
 
-export async function signIn(context: ServiceContext, { email, code }: Credentials): Promise<SessionTokens> {
-  await consumeSignInCode(context, { email, audience: 'member' }, code);
+export async function signIn(
+  context: ServiceContext,
+  { email, code }: Credentials,
+  ipAddress: string,
+): Promise<SessionTokens> {
+  await consumeSignInCode(context, { email, ipAddress, audience: 'member' }, code);
   return runInTransaction(context.pool, async (db) =>
     createSession(context, db, await findOrCreateUser(context, db, email)),
   );
+}
+
+/** A superseded token shows that two clients hold the session. Either may have stolen it, so it ends for both. */
+async function revokeReplayedSession(context: ServiceContext, hashes: RefreshTokenHashes, now: Date): Promise<void> {
+  const session = await deleteReplayedSession(context.pool, hashes, now, subSeconds(now, REPLAY_GRACE_SECONDS));
+  if (!session) return;
+  context.logger.warn({ userId: session.userId }, 'session revoked after a refresh token replay');
+  // A socket's token is checked only at its handshake. The user's other sessions reconnect.
+  context.emitter.disconnectUser(session.userId);
 }
 
 /** Rotates the refresh token. The old token can repeat this refresh until the new one is used. */
 export async function refreshSession(context: ServiceContext, refreshToken: string): Promise<SessionTokens> {
   const { tokenSecret } = context.config;
   const now = context.clock.now();
-  const hashes = hashTokenAndNext(tokenSecret, refreshToken);
+  const hashes = deriveRefreshTokenHashes(tokenSecret, refreshToken);
   const session = await rotateSession(context.pool, hashes, now, addDays(now, SESSION_IDLE_TIMEOUT_DAYS));
-  if (!session) throw createUnauthorizedError();
+  if (!session) {
+    await revokeReplayedSession(context, hashes, now);
+    throw createUnauthorizedError();
+  }
   return {
     accessToken: await signAccessToken(tokenSecret, session.userId, now),
     refreshToken: deriveNextRefreshToken(tokenSecret, refreshToken),
@@ -67,5 +84,5 @@ export async function refreshSession(context: ServiceContext, refreshToken: stri
 }
 
 export async function signOut(context: ServiceContext, refreshToken: string): Promise<void> {
-  await deleteSession(context.pool, hashTokenAndNext(context.config.tokenSecret, refreshToken));
+  await deleteSession(context.pool, deriveRefreshTokenHashes(context.config.tokenSecret, refreshToken));
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { startSmtpInbox } from '../../../dev/smtp-inbox';
 import { findTablesContaining } from '../../../test/database-search';
@@ -16,9 +16,16 @@ const requestCode = (email: string, target = server) => sendRequest(target, 'POS
 const submitCode = (code: string, email = EMAIL) =>
   sendRequest(server, 'POST', '/auth/sessions', { body: { email, code } });
 
-function submitWrongCodes(code: string, attemptCount: number) {
+/** Injects the request, so that it has another source address than the loopback's. */
+async function submitCodeFromOtherNetwork(code: string) {
+  const request = { method: 'POST', url: '/v1/auth/sessions', body: { email: EMAIL, code } } as const;
+  const response = await server.app.inject({ ...request, remoteAddress: '203.0.113.7' });
+  return { status: response.statusCode, body: response.json() };
+}
+
+function submitWrongCodes(code: string, attemptCount: number, submit = submitCode) {
   const wrongCode = code === '000000' ? '111111' : '000000';
-  return Promise.all(Array.from({ length: attemptCount }, () => submitCode(wrongCode)));
+  return Promise.all(Array.from({ length: attemptCount }, () => submit(wrongCode)));
 }
 
 async function startServerWithoutSmtp() {
@@ -148,6 +155,70 @@ describe('POST /auth/sessions', () => {
     const replies = await Promise.all([submitCode(code), submitCode(code), submitCode(code)]);
 
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
+  });
+
+  it('accepts a code after later ones have used up the hourly limit', async () => {
+    const code = await requestSignInCode(server, EMAIL);
+    await Promise.all(Array.from({ length: 5 }, () => requestCode(EMAIL)));
+
+    expect((await submitCode(code)).status).toBe(200);
+  });
+
+  it('counts a wrong try against every valid code', async () => {
+    const earlierCode = await requestSignInCode(server, EMAIL);
+    const laterCode = await requestSignInCode(server, EMAIL);
+
+    await submitWrongCodes(laterCode, 5);
+
+    expect([await submitCode(earlierCode), await submitCode(laterCode)]).toMatchObject([
+      { status: 400 },
+      { status: 400 },
+    ]);
+  });
+
+  it('gives a new code five tries after an earlier one is void', async () => {
+    await submitWrongCodes(await requestSignInCode(server, EMAIL), 5);
+    const code = await requestSignInCode(server, EMAIL);
+    await submitWrongCodes(code, 4);
+
+    expect((await submitCode(code)).status).toBe(200);
+  });
+
+  it('accepts a code from the network that requested it, after 10 wrong tries from another', async () => {
+    const code = await requestSignInCode(server, EMAIL);
+    await submitWrongCodes(code, 10, submitCodeFromOtherNetwork);
+
+    expect((await submitCode(code)).status).toBe(200);
+  });
+
+  it('voids a code after five wrong tries from two networks together', async () => {
+    const code = await requestSignInCode(server, EMAIL);
+    await submitWrongCodes(code, 4, submitCodeFromOtherNetwork);
+
+    const replies = [...(await submitWrongCodes(code, 1)), await submitCode(code)];
+
+    expect(replies.map(({ body }) => body.code)).toEqual(['code_voided', 'code_expired']);
+  });
+
+  it.each([
+    [3, 200],
+    [4, 400],
+  ])("answers another network's right code after %i wrong tries with %i", async (attemptCount, expectedStatus) => {
+    const code = await requestSignInCode(server, EMAIL);
+    await submitWrongCodes(code, attemptCount, submitCodeFromOtherNetwork);
+
+    expect((await submitCodeFromOtherNetwork(code)).status).toBe(expectedStatus);
+  });
+
+  it('refuses a code while its mail is still being sent', async () => {
+    let status = 0;
+    vi.spyOn(server.context.mailer, 'sendMail').mockImplementationOnce(async ({ subject }) => {
+      status = (await submitCode(subject.slice(0, 6))).status;
+    });
+
+    await requestCode(EMAIL);
+
+    expect(status).toBe(400);
   });
 
   it('refuses a code once a later one has been used', async () => {

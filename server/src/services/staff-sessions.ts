@@ -44,8 +44,12 @@ export async function requestStaffCode(context: ServiceContext, email: string, i
 }
 
 /** Returns the new session's token. */
-export async function signInStaff(context: ServiceContext, { email, code }: Credentials): Promise<string> {
-  await consumeSignInCode(context, { email, audience: 'staff' }, code);
+export async function signInStaff(
+  context: ServiceContext,
+  { email, code }: Credentials,
+  ipAddress: string,
+): Promise<string> {
+  await consumeSignInCode(context, { email, ipAddress, audience: 'staff' }, code);
   const staff = await findStaffByEmail(context.pool, email);
   if (!staff) throw new ApiError(403, 'forbidden', 'That address has no staff account.');
   return createStaffSession(context, staff);

@@ -13,7 +13,7 @@ import SafeScreen from '@/components/ui/safe-screen';
 import TextField from '@/components/ui/text-field';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useRequestSignInCode } from '@/hooks/use-sign-in';
-import { getErrorMessage, getSubmitLabel } from '@/lib/request-error';
+import { getErrorMessage, getSubmitLabel, hasErrorCode } from '@/lib/request-error';
 import { CONTROL_HEIGHT, spacing } from '@/theme/tokens';
 
 // Keeps the field's error and the button above the keyboard.
@@ -76,11 +76,15 @@ export default function EmailStep({
           enterKeyHint="send"
           submitBehavior="submit"
         />
-        <PillButton
-          label={getSubmitLabel('Send me a code', codeRequest.error)}
-          isLoading={codeRequest.isPending}
-          onPress={sendCode}
-        />
+        {codeRequest.isError && hasErrorCode(codeRequest.error, 'rate_limited') ? (
+          <PillButton label="I already have a code" onPress={() => onCodeSent(codeRequest.variables)} />
+        ) : (
+          <PillButton
+            label={getSubmitLabel('Send me a code', codeRequest.error)}
+            isLoading={codeRequest.isPending}
+            onPress={sendCode}
+          />
+        )}
         <View>
           <AppText variant="bodyMedium" color="onSurfaceVariant" isCentered>
             Your camera stays off until you say so.
