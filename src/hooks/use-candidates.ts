@@ -12,6 +12,7 @@ import { useEffect, useState } from 'react';
 import { useAppServices } from '@/hooks/use-app-services';
 import { type UnansweredList, useUnansweredList } from '@/hooks/use-unanswered-list';
 import { CURSOR_PAGING_OPTIONS } from '@/lib/pages';
+import { hasErrorCode } from '@/lib/request-error';
 import { getDiscoverySuggestions, getUserProfile, listCandidates } from '@/repositories/candidates';
 import { deleteAllPasses } from '@/repositories/likes';
 import { resetAnswers, useAnswerStore } from '@/stores/answers';
@@ -21,7 +22,9 @@ import {
   findCachedCandidate,
   PROFILES_QUERY_KEY,
   removeCachedCandidate,
+  SPARKS_QUERY_KEY,
 } from '@/stores/discovery-cache';
+import { refetchQueries } from '@/stores/query-refetch';
 import { showErrorToast } from '@/stores/toasts';
 
 const PRELOAD_THRESHOLD_COUNT = 20;
@@ -87,10 +90,20 @@ export function useUserProfile(userId: string): UseQueryResult<UserProfile> {
   const { api, queryClient } = useAppServices();
   // Read once: initial data that appears later would replace the server's refusal.
   const [candidate] = useState(() => findCachedCandidate(queryClient, userId));
-  return useQuery<UserProfile>({
+  const query = useQuery<UserProfile>({
     queryKey: [...PROFILES_QUERY_KEY, userId],
     queryFn: () => getUserProfile(api, userId),
     initialData: candidate && { ...candidate, ownLikeKind: null, conversationId: null },
     staleTime: 0,
   });
+
+  // No event reports a block, a ban or a deletion, so the card or Spark that led here is still listed.
+  const isUnavailable = hasErrorCode(query.error, 'profile_not_found');
+  useEffect(() => {
+    if (!isUnavailable) return;
+    removeCachedCandidate(queryClient, userId);
+    void refetchQueries(queryClient, SPARKS_QUERY_KEY);
+  }, [isUnavailable, queryClient, userId]);
+
+  return query;
 }

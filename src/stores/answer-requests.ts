@@ -6,7 +6,7 @@ import { MutationObserver, type QueryClient } from '@tanstack/react-query';
 import { getErrorMessage, hasErrorCode } from '@/lib/request-error';
 import { deletePass, sendLike } from '@/repositories/likes';
 import { sendSparkAnswer } from '@/repositories/sparks';
-import { type Answer, getSparkAnswerId, setAnswer, useAnswerStore } from '@/stores/answers';
+import { type Answer, clearLastPass, getSparkAnswerId, setAnswer, useAnswerStore } from '@/stores/answers';
 import type { AppServices } from '@/stores/app-services';
 import {
   CANDIDATES_QUERY_KEY,
@@ -57,6 +57,7 @@ async function saveAnswer(
 
   void queryClient.invalidateQueries({ queryKey: LIKE_ALLOWANCE_QUERY_KEY });
   showFailure(result.reason, kind);
+  clearLastPass(id);
   // The other user has left or blocked the member, so the card stays away.
   if (hasErrorCode(result.reason, 'profile_not_found')) return setAnswer(id, { kind, isSaved: true });
   setAnswer(id, undefined);
@@ -64,10 +65,7 @@ async function saveAnswer(
 }
 
 function returnCard(id: string, entryKind: LikeKind): void {
-  useAnswerStore.setState(({ lastPass }) => ({
-    topCard: { id, entryKind },
-    lastPass: lastPass?.id === id ? null : lastPass,
-  }));
+  useAnswerStore.setState({ topCard: { id, entryKind } });
 }
 
 export function saveCandidateAnswer(
@@ -95,6 +93,7 @@ export async function saveSparkAnswer({ api, queryClient }: AppServices, spark: 
 export async function undoPass({ api, queryClient }: AppServices, candidate: Candidate): Promise<void> {
   const { id } = candidate;
   setAnswer(id, undefined);
+  clearLastPass(id);
   prependCachedCandidate(queryClient, candidate);
   returnCard(id, 'pass');
   await enqueueRequest(queryClient, id, () => deletePass(api, id)).catch((error) => showFailure(error, 'undo'));

@@ -35,6 +35,11 @@ export function setAnswer(id: string, answer: Answer | undefined): void {
   useAnswerStore.setState(({ answers }) => ({ answers: { ...answers, [id]: answer } }));
 }
 
+/** Disables Undo if the last pass was on `id`. */
+export function clearLastPass(id: string): void {
+  if (useAnswerStore.getState().lastPass?.id === id) useAnswerStore.setState({ lastPass: null });
+}
+
 export function resetAnswers(): void {
   useAnswerStore.setState(useAnswerStore.getInitialState());
 }

@@ -100,7 +100,7 @@ describe('Swipe', () => {
 
     await act(() => queryClient.invalidateQueries({ queryKey: ['candidates'] }));
 
-    await screen.findByText('Ada', { includeHiddenElements: true });
+    await screen.findByText('Ada,', { includeHiddenElements: true });
     await expectTopCard(/Maya/);
   });
 
@@ -144,6 +144,67 @@ describe('Sparks', () => {
 
     expect(await screen.findByText('No Sparks yet')).toBeOnTheScreen();
     expect(screen.getByLabelText('Sparks')).toBeOnTheScreen();
+  });
+});
+
+describe('a member who has become unavailable since the lists loaded', () => {
+  function createStaleTransport(): FakeTransport {
+    return createTransport()
+      .setReply(`PUT /likes/${MAYA.id}`, NOT_FOUND_REPLY, 404)
+      .setReply(`PUT /sparks/${SPARK.id}`, NOT_FOUND_REPLY, 404)
+      .setReply(`GET /profiles/${MAYA.id}`, NOT_FOUND_REPLY, 404);
+  }
+
+  it('leaves the deck after a like', async () => {
+    renderApp('/', { transport: createStaleTransport() });
+    await expectTopCard(/Maya/);
+
+    await pressControl('Like');
+
+    await screen.findByText(NOT_FOUND_REPLY.message);
+    await expectTopCard(/Noor/);
+  });
+
+  it('cannot be brought back by undoing a pass', async () => {
+    renderApp('/', { transport: createStaleTransport() });
+    await expectTopCard(/Maya/);
+
+    await pressControl('Pass');
+
+    await screen.findByText(NOT_FOUND_REPLY.message);
+    expect(screen.getByLabelText('Undo last pass')).toBeDisabled();
+  });
+
+  it('leaves the deck once their profile has been opened', async () => {
+    renderApp('/', { transport: createStaleTransport() });
+    await pressControl("Open Maya's profile");
+
+    await pressControl('Go back');
+
+    await expectTopCard(/Noor/);
+  });
+
+  it('leaves Sparks after a like', async () => {
+    renderApp('/', { transport: createStaleTransport() });
+    await pressControl('Sparks, 1');
+
+    await pressControl('Like Someone, 27');
+
+    await screen.findByText(NOT_FOUND_REPLY.message);
+    expect(screen.getByText('No Sparks yet')).toBeOnTheScreen();
+  });
+
+  it('leaves Sparks once their profile has been opened', async () => {
+    const items = [{ ...SPARK, sender: { id: MAYA.id, displayName: 'Maya' } }];
+    const transport = createStaleTransport().setReply('GET /sparks', { items, nextCursor: null, totalCount: 1 });
+    renderApp('/', { transport });
+    await pressControl('Sparks, 1');
+    transport.setReply('GET /sparks', { items: [], nextCursor: null, totalCount: 0 });
+    await pressControl('Maya, 27. Open profile');
+
+    await pressControl('Go back');
+
+    expect(await screen.findByText('No Sparks yet')).toBeOnTheScreen();
   });
 });
 

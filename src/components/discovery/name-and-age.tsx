@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import OverlayText from '@/components/discovery/overlay-text';
 
-/** One line over a photo. A long name is truncated, and the age never is. */
+/** One line over a photo. A long name is truncated together with its comma, and the age never is. */
 export default function NameAndAge({
   displayName,
   age,
@@ -16,9 +16,9 @@ export default function NameAndAge({
   return (
     <View accessible style={styles.line}>
       <OverlayText variant={variant} style={styles.name}>
-        {displayName}
+        {`${displayName},`}
       </OverlayText>
-      <OverlayText variant={variant} style={styles.age}>{`, ${age}`}</OverlayText>
+      <OverlayText variant={variant} style={styles.age}>{`\u00A0${age}`}</OverlayText>
     </View>
   );
 }
