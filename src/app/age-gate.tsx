@@ -1,6 +1,5 @@
 import { joinDateFields } from '@charmade/contract/age';
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import AccountMenuButton from '@/components/accounts/account-menu-button';
 import AgeConfirmationSheet from '@/components/age-gate/age-confirmation-sheet';
@@ -16,7 +15,6 @@ export default function AgeGateScreen(): ReactNode {
   const [confirmation, setConfirmation] = useState<{ dateOfBirth: string; isVisible: boolean } | null>(null);
 
   const openConfirmation = form.handleSubmit((fields) => {
-    Keyboard.dismiss();
     setConfirmation({ dateOfBirth: joinDateFields(fields), isVisible: true });
   });
 

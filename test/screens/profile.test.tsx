@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { pressButton } from './press-button';
 import { MEMBER_ACCOUNT, renderApp } from './render-app';
@@ -55,6 +56,16 @@ describe('Edit profile', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('closes the keyboard when a sheet opens', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    renderApp('/edit-profile');
+
+    await pressButton('Edit photo 1');
+
+    await screen.findByText('Photo 1');
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import AccountRows from '@/components/accounts/account-rows';
 import DeleteAccountSheet from '@/components/accounts/delete-account-sheet';
@@ -14,14 +13,9 @@ export default function AccountMenuButton(): ReactNode {
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setOpenSheet('menu');
-  }
-
   return (
     <>
-      <RoundIconButton icon="dots-horizontal" label="Account options" onPress={openMenu} />
+      <RoundIconButton icon="dots-horizontal" label="Account options" onPress={() => setOpenSheet('menu')} />
       <BottomSheet isVisible={openSheet === 'menu'} label="Account options" onDismiss={closeSheet}>
         <AccountRows onSignOut={signOut} onDelete={() => setOpenSheet('delete')} />
         <PillButton label="Cancel" variant="text" onPress={closeSheet} />

@@ -1,7 +1,6 @@
 import type { GameSnapshot } from '@charmade/contract/games';
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import LiveGame from '@/components/game/live-game';
 import PermissionSheet from '@/components/game/permission-sheet';
@@ -40,11 +39,7 @@ export default function CallScreen({
 }): ReactNode {
   const call = useCallLifecycle(game.hasJoined ? game.roomName : null, isPartnerHidden);
   const [isLeaveSheetVisible, setIsLeaveSheetVisible] = useState(false);
-
-  function openLeaveSheet(): void {
-    Keyboard.dismiss();
-    setIsLeaveSheetVisible(true);
-  }
+  const openLeaveSheet = (): void => setIsLeaveSheetVisible(true);
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useHardwareBack(openLeaveSheet);

@@ -1,6 +1,5 @@
 import type { GameSnapshot } from '@charmade/contract/games';
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import AbandonedScreen from '@/components/game/abandoned-screen';
 import CallScreen from '@/components/game/call-screen';
@@ -29,7 +28,6 @@ export default function GameFlow({ game }: { game: GameSnapshot }): ReactNode {
   useMarkLiveScreenEnded(isEnded);
 
   function openSafetySheet(): void {
-    Keyboard.dismiss();
     setIsPartnerHidden(true);
     setIsSafetySheetVisible(true);
   }

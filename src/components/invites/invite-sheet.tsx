@@ -1,6 +1,6 @@
 import type { Invite } from '@charmade/contract/invites';
-import { type ReactNode, useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import InviteAnswerButtons from '@/components/invites/invite-answer-buttons';
 import InviteCountdown from '@/components/invites/invite-countdown';
@@ -32,11 +32,6 @@ export default function InviteSheet({ invite }: { invite: Invite | null }): Reac
   // Keeps the content while the sheet slides away.
   const [shownInvite, setShownInvite] = useState(invite);
   if (invite && invite !== shownInvite) setShownInvite(invite);
-  const inviteId = invite?.id;
-
-  useEffect(() => {
-    if (inviteId) Keyboard.dismiss();
-  }, [inviteId]);
 
   if (!shownInvite) return null;
   const { id, kind, partner, expiresAt } = shownInvite;

@@ -1,7 +1,6 @@
 import { MAX_PHOTO_COUNT, type OwnProfile } from '@charmade/contract/profiles';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useFormState, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import BioField from '@/components/profile/bio-field';
 import CardPreview from '@/components/profile/card-preview';
@@ -32,11 +31,7 @@ export default function EditProfileForm({ profile }: { profile: OwnProfile }): R
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const hasLargeText = useHasLargeText();
   const isWaitingForUpload = photos.some(isUploading);
-
-  function openPreview(): void {
-    Keyboard.dismiss();
-    setIsPreviewOpen(true);
-  }
+  const openPreview = (): void => setIsPreviewOpen(true);
 
   return (
     <FormProvider {...form}>

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -45,6 +45,8 @@ export default function BottomSheet({
 
   useEffect(() => {
     if (!isQueued) return;
+    // The keyboard would cover the sheet. While another sheet is open, the keyboard belongs to that one.
+    if (useSheetStore.getState().sheetIds.length === 0) Keyboard.dismiss();
     enqueueSheet(sheetId);
     return () => dequeueSheet(sheetId);
   }, [isQueued, sheetId]);
