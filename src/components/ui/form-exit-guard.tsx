@@ -9,9 +9,15 @@ import { useGoBack } from '@/hooks/use-go-back';
 export default function FormExitGuard({ isDirty, isSaved }: { isDirty: boolean; isSaved: boolean }): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const closeScreen = useEffectEvent(useGoBack());
+  const goBack = useGoBack();
+  const closeScreen = useEffectEvent(goBack);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
+
+  usePreventRemove(isDirty && !isSaved, ({ data }) => {
+    setBlockedAction(data.action);
+    // The action came from a game or a Hello above the form, which must close for the question to show.
+    if (!isFocused) goBack();
+  });
 
   useEffect(() => {
     if (isSaved && isFocused) closeScreen();
