@@ -1,18 +1,16 @@
-import { HELLO_SECONDS, type HelloSnapshot } from '@charmade/contract/hellos';
+import type { HelloSnapshot } from '@charmade/contract/hellos';
 import type { Choice } from '@charmade/contract/private-choices';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 
 import { useAppServices } from '@/hooks/use-app-services';
 import { useOnSocketConnect, useSocketEvent } from '@/hooks/use-socket';
-import { hasErrorCode } from '@/lib/request-error';
 import { selectNewerSnapshot } from '@/lib/snapshots';
-import { getHello, leaveHello, submitHelloChoice } from '@/repositories/hellos';
+import { getHello, submitHelloChoice } from '@/repositories/hellos';
 import { recordServerTime } from '@/stores/server-clock';
 
 const MIN_POLL_INTERVAL_MS = 1_000;
 const MAX_POLL_INTERVAL_MS = 10_000;
-const LEAVE_RETRY_DELAY_MS = 1_000;
 
 function getHelloQueryKey(helloId: string): string[] {
   return ['hellos', helloId];
@@ -53,15 +51,5 @@ export function useSubmitHelloChoice(helloId: string): UseMutationResult<void, E
     mutationFn: (choice) => submitHelloChoice(socket, helloId, choice),
     // The choice may have been saved although its acknowledgement or snapshot was lost.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: getHelloQueryKey(helloId) }),
-  });
-}
-
-/** While offline it repeats each second for as long as a Hello lasts, also after its screen has closed. */
-export function useLeaveHello(helloId: string): UseMutationResult<void, Error, void> {
-  const { socket } = useAppServices();
-  return useMutation({
-    mutationFn: () => leaveHello(socket, helloId),
-    retry: (failureCount, error) => hasErrorCode(error, 'no_connection') && failureCount < HELLO_SECONDS,
-    retryDelay: LEAVE_RETRY_DELAY_MS,
   });
 }

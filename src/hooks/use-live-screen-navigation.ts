@@ -2,28 +2,37 @@ import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { showSystemNotice } from '@/adapters/system-notice';
 import { useAccount } from '@/hooks/use-account';
+import { useAppServices } from '@/hooks/use-app-services';
 import { useInvites } from '@/hooks/use-invites';
 import { useIsLiveScreenOpen } from '@/hooks/use-is-live-screen-open';
 import { useOnSocketConnect, useSocketEvent } from '@/hooks/use-socket';
+import { sendPendingLeave } from '@/repositories/leaves';
+import { useSheetStore } from '@/stores/sheets';
 
 type LivePath = `/games/${string}` | `/hellos/${string}`;
 
 /** The path of the game or Hello that the member has most recently been put in. */
 function useLatestLivePath(): LivePath | null {
+  const { socket, cacheStorage } = useAppServices();
   const { refetch: refetchAccount } = useAccount();
   const acceptedInviteIds = useInvites()
     .flatMap(({ id, state }) => (state === 'accepted' ? id : []))
     .join();
   const [livePath, setLivePath] = useState<LivePath | null>(null);
 
-  // The cached account can name a game that ended while the app was closed, so only a new reply counts.
+  // The cached account can name a game that has ended or that the member has left offline, so only a reply that
+  // follows the pending leave counts.
   function checkAccount(): void {
-    void refetchAccount().then(({ data: account, isSuccess }) => {
-      if (!isSuccess) return;
-      if (account.activeGameId) setLivePath(`/games/${account.activeGameId}`);
-      if (account.activeHelloId) setLivePath(`/hellos/${account.activeHelloId}`);
-    });
+    void sendPendingLeave(socket, cacheStorage)
+      .catch(() => {})
+      .then(() => refetchAccount())
+      .then(({ data: account, isSuccess }) => {
+        if (!isSuccess) return;
+        if (account.activeGameId) setLivePath(`/games/${account.activeGameId}`);
+        if (account.activeHelloId) setLivePath(`/hellos/${account.activeHelloId}`);
+      });
   }
 
   useSocketEvent('game:state', ({ gameId, phase }) => {
@@ -43,6 +52,12 @@ function useLatestLivePath(): LivePath | null {
   return livePath;
 }
 
+/** Only the member can close the photo picker, and the live screen's countdown runs underneath it. */
+function showPickerNotice(livePath: LivePath): void {
+  const title = livePath.startsWith('/games/') ? 'Your game is ready' : 'Your Hello has started';
+  showSystemNotice(title, 'Close your photos to join.');
+}
+
 /** Opens each of the member's games and Hellos once, so someone who has left its screen is never pulled back. */
 export function useLiveScreenNavigation(): void {
   const router = useRouter();
@@ -58,6 +73,7 @@ export function useLiveScreenNavigation(): void {
 
     openedPaths.current.add(livePath);
     Keyboard.dismiss();
+    if (useSheetStore.getState().isSystemModalOpen) showPickerNotice(livePath);
     if (isLiveScreenOpen || pathname.startsWith('/matches/')) router.replace(livePath);
     else router.push(livePath);
   }, [livePath, isLiveScreenOpen, pathname, router]);

@@ -18,6 +18,11 @@ export function hasErrorCode(error: unknown, ...codes: string[]): error is Reque
   return error instanceof RequestError && codes.includes(error.code);
 }
 
+/** True when the same request may succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return hasErrorCode(error, 'no_connection', 'unavailable', 'internal_error');
+}
+
 /** Returns text for the member. The message of a programming error is never shown. */
 export function getErrorMessage(error: unknown): string {
   return error instanceof RequestError ? error.message : 'Something went wrong. Please try again.';

@@ -4,7 +4,7 @@ import { type gameClientEvents, type GameSnapshot, gameSnapshotSchema } from '@c
 import type { ApiClient } from '@/repositories/api-client';
 import type { SocketClient } from '@/repositories/socket-client';
 
-export type GameCommandName = Exclude<keyof typeof gameClientEvents, 'game:heartbeat'>;
+export type GameCommandName = Exclude<keyof typeof gameClientEvents, 'game:heartbeat' | 'game:leave'>;
 
 export function getGame(api: ApiClient, gameId: string): Promise<GameSnapshot> {
   return api.sendRequest('GET', `/games/${gameId}`, gameSnapshotSchema);

@@ -34,7 +34,3 @@ export async function sendHelloMessage(socket: SocketClient, message: NewHelloMe
 export async function submitHelloChoice(socket: SocketClient, helloId: string, choice: Choice): Promise<void> {
   await socket.sendEvent('hello:submit-choice', { helloId, choice });
 }
-
-export async function leaveHello(socket: SocketClient, helloId: string): Promise<void> {
-  await socket.sendEvent('hello:leave', { helloId });
-}

@@ -3,7 +3,7 @@ import { MAX_MESSAGES_PER_SECOND } from '@charmade/contract/messages';
 import type { LocalPhoto } from '@/adapters/photo-library';
 import type { KeyValueStorage } from '@/adapters/storage';
 import { type PendingMessage, pendingMessageSchema } from '@/lib/pending-messages';
-import { getErrorMessage, hasErrorCode } from '@/lib/request-error';
+import { getErrorMessage, hasErrorCode, isTransientError } from '@/lib/request-error';
 import { sendMessage } from '@/repositories/messages';
 import type { SocketClient } from '@/repositories/socket-client';
 import type { OutboxStore } from '@/stores/outbox';
@@ -12,7 +12,6 @@ const OUTBOX_KEY = 'outbox';
 const MAX_FAILURE_COUNT = 3;
 const RETRY_DELAY_MS = 8_000;
 const RATE_LIMIT_DELAY_MS = 1_000 / MAX_MESSAGES_PER_SECOND;
-const TRANSIENT_ERROR_CODES = ['no_connection', 'unavailable', 'internal_error'];
 
 async function readSavedMessages(storage: KeyValueStorage): Promise<PendingMessage[]> {
   return pendingMessageSchema.array().parse(JSON.parse((await storage.getItem(OUTBOX_KEY)) ?? '[]'));
@@ -70,7 +69,7 @@ export function startOutboxSender({
         break;
       } catch (error) {
         const isRateLimited = hasErrorCode(error, 'rate_limited');
-        const isTransient = hasErrorCode(error, ...TRANSIENT_ERROR_CODES);
+        const isTransient = isTransientError(error);
         if (isTransient) failureCount += 1;
         if (failureCount === MAX_FAILURE_COUNT || !(isTransient || isRateLimited)) return error;
         await waitForRetry(isRateLimited ? RATE_LIMIT_DELAY_MS : RETRY_DELAY_MS);

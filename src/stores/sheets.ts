@@ -5,8 +5,13 @@ const SYSTEM_DISMISSAL_MS = 600;
 
 let systemModalCount = 0;
 
-/** The sheets that are open or waiting, in order. Only the first shows, because iOS cannot present two modals. */
-export const useSheetStore = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
+interface SheetState {
+  /** The sheets that are open or waiting, in order. Only the first shows, because iOS cannot present two modals. */
+  sheetIds: string[];
+  isSystemModalOpen: boolean;
+}
+
+export const useSheetStore = create<SheetState>(() => ({ sheetIds: [], isSystemModalOpen: false }));
 
 export function enqueueSheet(sheetId: string): void {
   useSheetStore.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
@@ -20,5 +25,9 @@ export function dequeueSheet(sheetId: string): void {
 export function runSystemModal<Result>(openModal: () => Promise<Result>): Promise<Result> {
   const sheetId = `system-modal-${++systemModalCount}`;
   enqueueSheet(sheetId);
-  return openModal().finally(() => setTimeout(() => dequeueSheet(sheetId), SYSTEM_DISMISSAL_MS));
+  useSheetStore.setState({ isSystemModalOpen: true });
+  return openModal().finally(() => {
+    useSheetStore.setState({ isSystemModalOpen: false });
+    setTimeout(() => dequeueSheet(sheetId), SYSTEM_DISMISSAL_MS);
+  });
 }

@@ -4,6 +4,7 @@ import { AccessibilityInfo, AppState, type AppStateStatus, DeviceEventEmitter, P
 
 import type { VideoPlatform } from '@/adapters/video-room';
 
+import { pressButton } from './press-button';
 import { renderApp } from './render-app';
 import { fakeVideo } from '../../dev/fakes/fake-video';
 import { FakeTransport } from '../fakes/fake-transport';
@@ -55,11 +56,12 @@ async function renderGame(changes: Partial<GameSnapshot> = {}, video: Partial<Vi
   const transport = new FakeTransport().setReply(`GET /games/${gameId}`, snapshot);
   const { socket } = transport;
   socket.setAcknowledgement('game:heartbeat', { ok: true, version: 5, isPartnerConnected: true });
-  renderApp(`/games/${gameId}`, { transport, video: { ...fakeVideo, ...video } });
+  const { cacheStorage } = renderApp(`/games/${gameId}`, { transport, video: { ...fakeVideo, ...video } });
   await screen.findByRole('button', { name: /^Safety/ });
   return {
     transport,
     socket,
+    cacheStorage,
     emitSnapshot: (nextChanges: Partial<GameSnapshot>) =>
       act(() => socket.emitServerEvent('game:state', { ...snapshot, version: 6, ...nextChanges })),
   };
@@ -153,17 +155,55 @@ it('returns an undelivered guess to the field', async () => {
   expect(await screen.findByDisplayValue('titanic')).toBeOnTheScreen();
 });
 
-it('leaves at once while offline, and tells the server after the reconnect', async () => {
-  const { socket } = await renderGame();
-  act(() => socket.disconnect());
+describe('leaving while offline', () => {
+  const LEAVE_EVENT = { name: 'game:leave', payload: { gameId } };
 
-  await pressControl('button', 'Leave');
-  await pressControl('button', 'Leave game');
-  expect(screen.getByText('You left the game')).toBeOnTheScreen();
-  await advanceSeconds(1);
-  await act(async () => socket.connect());
+  async function leaveWhileOffline() {
+    const game = await renderGame();
+    act(() => game.socket.disconnect());
+    await pressControl('button', 'Leave');
+    await pressControl('button', 'Leave game');
+    return game;
+  }
 
-  expect(socket.sentEvents).toContainEqual({ name: 'game:leave', payload: { gameId } });
+  it('ends the game on this phone at once', async () => {
+    await leaveWhileOffline();
+
+    expect(screen.getByText('You left the game')).toBeOnTheScreen();
+  });
+
+  it('reaches the server at the reconnect, after the ending screen has closed', async () => {
+    const { socket } = await leaveWhileOffline();
+    await pressControl('button', 'Done');
+    await screen.findByRole('tab', { name: 'Discover' });
+
+    await act(async () => socket.connect());
+
+    expect(socket.sentEvents).toContainEqual(LEAVE_EVENT);
+  });
+
+  it('reaches the server after a restart', async () => {
+    const { cacheStorage } = await leaveWhileOffline();
+    screen.unmount();
+    const transport = new FakeTransport();
+
+    renderApp('/', { transport, cacheStorage });
+
+    await waitFor(() => expect(transport.socket.sentEvents).toContainEqual(LEAVE_EVENT));
+  });
+
+  it.each([
+    ['acknowledged', { ok: true }],
+    ['refused as too late', { ok: false, code: 'wrong_phase', message: 'This game has ended.' }],
+  ])('is not repeated once it is %s', async (_title, acknowledgement) => {
+    const { socket } = await leaveWhileOffline();
+    socket.setAcknowledgement('game:leave', acknowledgement);
+    await act(async () => socket.connect());
+
+    await act(async () => socket.connect());
+
+    expect(socket.sentEvents.filter(({ name }) => name === 'game:leave')).toEqual([LEAVE_EVENT]);
+  });
 });
 
 it.each(['Keep talking', 'Leave'])('does not take a late tap on the previous screen as %s', async (label) => {
@@ -213,6 +253,21 @@ it.each<[string, Partial<GameSnapshot>]>([
   emitSnapshot(changes);
 
   await waitFor(() => expect(screen.getByRole('tab', { name: 'Rush' })).toBeSelected());
+});
+
+it('returns from a date to the unsaved form that it interrupted', async () => {
+  const date: GameSnapshot = { ...GUESSING, ...WAITING, origin: 'rush' };
+  const transport = new FakeTransport().setReply(`GET /games/${gameId}`, date);
+  renderApp('/rush', { transport });
+  await pressButton('Preferences');
+  await pressButton('Decrease furthest');
+  act(() => transport.socket.emitServerEvent('game:state', date));
+  await pressButton('Leave');
+  await pressButton('Leave game');
+
+  await pressButton('Back to Rush');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {

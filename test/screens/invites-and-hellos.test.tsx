@@ -2,6 +2,9 @@ import type { HelloSnapshot } from '@charmade/contract/hellos';
 import type { Invite } from '@charmade/contract/invites';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Alert, Platform, ToastAndroid } from 'react-native';
+
+import { useSheetStore } from '@/stores/sheets';
 
 import { MEMBER_ACCOUNT, renderApp } from './render-app';
 import { FakeTransport } from '../fakes/fake-transport';
@@ -67,10 +70,24 @@ async function renderActiveHello(hello = ACTIVE_HELLO): Promise<FakeTransport> {
   return transport;
 }
 
+async function renderPhotoPicker(): Promise<{ transport: FakeTransport; cancelPicker: () => void }> {
+  let cancelPicker = (): void => {};
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockReturnValue(new Promise((resolve) => (cancelPicker = () => resolve({ canceled: true, assets: null }))));
+  const transport = createTransport();
+  renderApp('/edit-profile', { transport });
+  fireEvent.press(await screen.findByRole('button', { name: 'Add photo 2' }));
+  return { transport, cancelPicker };
+}
+
 async function reconnectSocket({ socket }: FakeTransport): Promise<void> {
   await act(async () => socket.disconnect());
   await act(async () => socket.connect());
 }
+
+// A picker that a test leaves open would keep the next test's sheets waiting.
+beforeEach(() => useSheetStore.setState(useSheetStore.getInitialState()));
 
 describe('the Invite sheet', () => {
   it('opens the Hello from the reply to Accept, without any event', async () => {
@@ -110,13 +127,7 @@ describe('the Invite sheet', () => {
   });
 
   it("waits until the system's photo picker has closed", async () => {
-    let cancelPicker = (): void => {};
-    jest
-      .mocked(launchImageLibraryAsync)
-      .mockReturnValue(new Promise((resolve) => (cancelPicker = () => resolve({ canceled: true, assets: null }))));
-    const transport = createTransport();
-    renderApp('/edit-profile', { transport });
-    fireEvent.press(await screen.findByRole('button', { name: 'Add photo 2' }));
+    const { transport, cancelPicker } = await renderPhotoPicker();
     transport.setReply('GET /invites', { items: [INVITE], nextCursor: null });
     await reconnectSocket(transport);
     await act(() => jest.advanceTimersByTimeAsync(2_000));
@@ -255,6 +266,32 @@ describe('a Hello that starts by itself', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Leave Hello' }));
     fireEvent.press(await screen.findByRole('button', { name: 'Leave' }));
   }
+
+  /** Spies on the one kind of notice that the platform shows above its photo picker. */
+  function spyOnSystemNotice() {
+    const spy = Platform.OS === 'android' ? jest.spyOn(ToastAndroid, 'show') : jest.spyOn(Alert, 'alert');
+    return spy.mockReset();
+  }
+
+  it('is announced above an open photo picker', async () => {
+    const showNotice = spyOnSystemNotice();
+    const { transport } = await renderPhotoPicker();
+
+    await act(async () => transport.socket.emitServerEvent('hello:state', ACTIVE_HELLO));
+
+    expect(showNotice.mock.calls).toEqual([[expect.stringContaining('Your Hello has started'), expect.anything()]]);
+  });
+
+  it('opens without a notice once the photo picker has closed', async () => {
+    const showNotice = spyOnSystemNotice();
+    const { transport, cancelPicker } = await renderPhotoPicker();
+    await act(async () => cancelPicker());
+
+    await act(async () => transport.socket.emitServerEvent('hello:state', ACTIVE_HELLO));
+
+    await screen.findByText('Say hi to Maya');
+    expect(showNotice).not.toHaveBeenCalled();
+  });
 
   it('hides an open sheet until the member is back', async () => {
     await startHelloAfterPress('Sign out', 'Sign out?');

@@ -1,7 +1,10 @@
-import { Dimensions } from 'react-native';
+import { Dimensions, NativeModules } from 'react-native';
 
 // React Native's preset has a font scale of 2, at which the screens leave out their decoration.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+
+// The preset has no mock of this module.
+NativeModules.ToastAndroid = { getConstants: () => ({ LONG: 1 }), show: () => {} };
 
 // Third-party libraries with native code, each replaced by the mock that it ships.
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));

@@ -2,8 +2,9 @@ import type { HelloSnapshot } from '@charmade/contract/hellos';
 import type { ReactNode } from 'react';
 
 import ConfirmSheet from '@/components/ui/confirm-sheet';
+import { useAppServices } from '@/hooks/use-app-services';
 import { useGoBack } from '@/hooks/use-go-back';
-import { useLeaveHello } from '@/hooks/use-hello';
+import { sendLeave } from '@/repositories/leaves';
 
 export default function LeaveHelloSheet({
   hello,
@@ -15,11 +16,11 @@ export default function LeaveHelloSheet({
   onClose: () => void;
 }): ReactNode {
   const goBack = useGoBack();
-  const { mutate: leaveHello } = useLeaveHello(hello.helloId);
+  const { socket, cacheStorage } = useAppServices();
 
-  // Leaving never waits for the network. If the server does not hear of it, the Hello runs out as a Pass.
+  // Leaving never waits for the network. After a failure, the next connect repeats the request.
   function confirmLeave(): void {
-    leaveHello();
+    sendLeave(socket, cacheStorage, { helloId: hello.helloId }).catch(() => {});
     onClose();
     goBack();
   }
