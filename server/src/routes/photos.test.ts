@@ -81,6 +81,18 @@ describe('POST /me/photos', () => {
     },
   );
 
+  it('converts two of six concurrent uploads at a time', async () => {
+    const user = await createUploader();
+    const png = await createTestImage(3000, 3000).png().toBuffer();
+    const conversionCounts: number[] = [];
+    const timer = setInterval(() => conversionCounts.push(sharp.counters().process), 1);
+
+    await Promise.all(Array.from({ length: 6 }, () => user.sendRequest('POST', '/me/photos', png)));
+
+    clearInterval(timer);
+    expect(Math.max(...conversionCounts)).toBe(2);
+  });
+
   it('accepts exactly 10 MB', async () => {
     const user = await createUploader();
 

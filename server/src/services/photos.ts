@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Photo, PhotoSize } from '@charmade/contract/photos';
 import { addMinutes } from 'date-fns';
+import fastq from 'fastq';
 
 import type { ServiceContext } from './context';
 import { deletePhotoFiles, deletePhotos } from './photo-cleanup';
@@ -16,6 +17,10 @@ import { findVisiblePhoto, insertUnusedPhoto, lockSurplusPhotos, markPhotosUsed 
 // A further upload replaces the oldest unused one, which bounds storage without ever locking a user out.
 const MAX_UNUSED_PHOTO_COUNT = 30;
 const WRITE_TIMEOUT_MINUTES = 10;
+// Each conversion occupies one of libuv's four threads, which token checks and file reads need too.
+const MAX_CONCURRENT_CONVERSIONS = 2;
+
+const conversionQueue = fastq.promise(convertPhoto, MAX_CONCURRENT_CONVERSIONS);
 
 function createStorageError(): ApiError {
   return new ApiError(503, 'photo_storage_unavailable', "We can't save photos right now. Try again in a moment.");
@@ -48,7 +53,7 @@ function recordUpload(context: ServiceContext, ownerId: string, photoId: string)
 }
 
 export async function uploadPhoto(context: ServiceContext, ownerId: string, bytes: Buffer): Promise<Photo> {
-  const jpegs = await convertPhoto(bytes);
+  const jpegs = await conversionQueue.push(bytes);
   const photoId = randomUUID();
   // The commit of `recordUpload` cancels this deletion, so the files of a process that is killed earlier do not stay.
   await scheduleFileDeletions(context.pool, [photoId], addMinutes(context.clock.now(), WRITE_TIMEOUT_MINUTES));
