@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 
-import { findBundlePath, runExpo } from './expo-cli';
+import { exportBundles, findBundlePath } from './expo-cli';
 
 const PLATFORMS = ['ios', 'android'];
 const FORBIDDEN_SOURCE = /^\/(dev|test|server|e2e|bench)\//;
@@ -13,9 +13,7 @@ async function readBundle(platform: string): Promise<{ byteCount: number; source
   return { byteCount: (await stat(bundlePath)).size, sources };
 }
 
-await runExpo('.', ['export', '--source-maps', '--no-bytecode'], {
-  env: { EXPO_PUBLIC_API_URL: 'https://api.charmade.example' },
-});
+await exportBundles('.', ['--source-maps', '--no-bytecode'], 'https://api.charmade.example');
 
 for (const platform of PLATFORMS) {
   const { byteCount, sources } = await readBundle(platform);

@@ -1,3 +1,3 @@
-import { runExpo } from './expo-cli';
+import { exportBundles } from './expo-cli';
 
-await runExpo('dev/browser', ['export', '--platform', 'web'], { env: { EXPO_PUBLIC_API_URL: '' } });
+await exportBundles('dev/browser', ['--platform', 'web'], '');

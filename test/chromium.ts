@@ -3,6 +3,26 @@ import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Chromium preloads the address bar's pop-ups in a renderer of their own, which costs 0.8 s of CPU for each context.
+const ADDRESS_BAR_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'];
+// Our `--disable-features` replaces Playwright's, so it repeats that list. The last four would contact Google.
+const PLAYWRIGHT_DISABLED_FEATURES = [
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'PaintHolding',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+  'AimEnabled',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 375, height: 812 },
   isMobile: true,
@@ -28,6 +48,7 @@ export function getLaunchOptions(): LaunchOptions {
       '--allow-loopback-in-peer-connection',
       '--disable-gpu',
       '--disable-quic',
+      `--disable-features=${[...ADDRESS_BAR_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES].join(',')}`,
     ],
   };
 }
