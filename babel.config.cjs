@@ -1,5 +1,7 @@
+// Imports only the Paper components in use, so a release bundle omits the others and Jest does not compile them.
+const paperConfig = { plugins: ['react-native-paper/babel'] };
+
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Leaves Paper's unused components out of a release bundle.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: { production: paperConfig, test: paperConfig },
 };
