@@ -6,7 +6,7 @@ import { type Queryable, queryOneRow, queryOptionalRow, queryRows } from './data
 export type ProfileRow<Profile extends Candidate> = Omit<Profile, 'photos'> & { photoIds: string[] };
 
 /** A candidate's position in the list. The city's distance, which sorts first, follows from `cityId`. */
-interface CandidateSortKey {
+export interface CandidateSortKey {
   cityId: number;
   sequenceNumber: number;
 }
@@ -20,7 +20,7 @@ const PROFILE_COLUMNS = `
 /**
  * Lists candidates by nearest city, then newest profile. The statement walks the GiST index of cities
  * outwards and stops once it has `limit` rows, so its cost does not depend on how many users are in range.
- * `maxKm` overrides the viewer's own distance.
+ * It reads a profile only when that profile's entry passes. `maxKm` overrides the viewer's own distance.
  */
 export function listCandidateRows(
   db: Queryable,
@@ -35,28 +35,36 @@ export function listCandidateRows(
        FROM discovery_viewers
        WHERE user_id = $1
      ),
-     -- Wider than the filter, in forms that the indexes can check.
+     -- Wider than the filter, in forms that the indexes can check. An adult's own date can be a day ahead of UTC.
      bounds AS MATERIALIZED (
-       SELECT cube_enlarge(earth, max_km, 3) AS box,
-              int4range(current_year - age_max - 1, current_year - age_min + 1, '[]') AS birth_years,
+       SELECT cube_enlarge(earth, max_km, 3) AS box, first_birth_date, last_birth_date,
+              int4range(date_part('year', first_birth_date)::int, date_part('year', last_birth_date)::int, '[]')
+                AS birth_years,
               (SELECT min(gender) FROM unnest(genders) AS gender) AS first_gender,
               (SELECT max(gender) FROM unnest(genders) AS gender) AS last_gender,
               coalesce((SELECT cities.earth <-> viewer.earth FROM cities WHERE id = $4), -1) AS cursor_distance
-       FROM viewer, CAST(date_part('year', $2::timestamptz AT TIME ZONE 'UTC') AS integer) AS current_year
+       FROM viewer, CAST($2::timestamptz AT TIME ZONE 'UTC' AS date) AS today,
+            CAST(today - make_interval(years => age_max + 1) AS date) AS first_birth_date,
+            CAST(today + 1 - make_interval(years => age_min) AS date) AS last_birth_date
      )
      SELECT ${PROFILE_COLUMNS}, profiles.city_id AS "cityId", profiles.sequence_number AS "sequenceNumber"
      FROM viewer, bounds, LATERAL (
        SELECT candidates.*, spans.earth <-> viewer.earth AS distance
        FROM city_member_spans AS spans, LATERAL (
-         SELECT * FROM list_candidates(viewer, $2)
-         WHERE city_id = spans.city_id
-           AND sequence_number < CASE WHEN spans.city_id = $4 THEN $5 ELSE 2147483647 END
-           AND gender BETWEEN bounds.first_gender AND bounds.last_gender
-         ORDER BY sequence_number DESC
+         SELECT candidate.*
+         FROM discovery_entries AS entries,
+              LATERAL (SELECT * FROM list_candidates(viewer, $2) WHERE user_id = entries.user_id LIMIT 1) AS candidate
+         WHERE entries.city_id = spans.city_id
+           AND entries.sequence_number < CASE WHEN spans.city_id = $4 THEN $5 ELSE 2147483647 END
+           AND entries.date_of_birth BETWEEN bounds.first_birth_date AND bounds.last_birth_date
+           AND entries.gender BETWEEN bounds.first_gender AND bounds.last_gender
+           AND entries.user_id NOT IN (SELECT to_id FROM likes WHERE from_id = $1)
+         ORDER BY entries.sequence_number DESC
          LIMIT $3
        ) AS candidates
        WHERE spans.earth <@ bounds.box
          AND spans.birth_years && bounds.birth_years
+         AND spans.genders && viewer.genders
          AND spans.earth <-> viewer.earth <= viewer.max_km
          AND (spans.earth <-> viewer.earth, spans.city_id) >= (bounds.cursor_distance, $4)
        -- WITH TIES keeps all cities at the last distance, which the outer query orders by id.

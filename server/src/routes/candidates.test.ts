@@ -5,9 +5,11 @@ import { describe, expect, it } from 'vitest';
 import { TEST_CITIES } from '../../../test/cities';
 import { createTestCandidates, listCandidateIds, sendTestLike } from '../../../test/discovery';
 import { createMatchedPair } from '../../../test/matches';
+import { createOutdatedDatabase } from '../../../test/migrations';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser, type TestUser, type TestUserOptions } from '../../../test/users';
 import { encodeCursor } from '../lib/cursors';
+import { insertCities } from '../repositories/cities';
 
 const server = await setUpTestServer();
 
@@ -88,6 +90,45 @@ describe('GET /candidates', () => {
     await excludeUser(viewer, await createTestUser(server));
 
     expect(await listCandidateIds(viewer)).toEqual([otherUser.id]);
+  });
+
+  it.each<[string, TestUserOptions]>([
+    ['gender', { gender: 'man', cityId: TEST_CITIES.york.id }],
+    ['city', { cityId: TEST_CITIES.tokyo.id }],
+  ])('includes a user whose changed %s now fits', async (_field, options) => {
+    await server.queryRows('DELETE FROM city_member_spans');
+    const viewer = await createTestUser(server, { preferences: { genders: ['woman'] } });
+    const user = await createTestUser(server, options);
+    const profile = { displayName: 'Maya', bio: '', interests: [], photoIds: user.photoIds };
+
+    await user.sendRequest('PUT', '/me/profile', { ...profile, gender: 'woman', cityId: TEST_CITIES.york.id });
+
+    expect(await listCandidateIds(viewer)).toEqual([user.id]);
+  });
+
+  it('includes a user who has resumed discovery', async () => {
+    const viewer = await createTestUser(server);
+    const user = await createTestUser(server, { isPaused: true });
+
+    await user.sendRequest('PATCH', '/me/availability', { isPaused: false });
+
+    expect(await listCandidateIds(viewer)).toEqual([user.id]);
+  });
+
+  it('includes a profile that was stored before discovery entries existed', async () => {
+    const { pool, startUpgradedServer } = await createOutdatedDatabase('0014_notification_settings');
+    const userId = randomUUID();
+    await insertCities(pool, [TEST_CITIES.york]);
+    await pool.query("INSERT INTO users (id, date_of_birth, created_at) VALUES ($1, '1996-03-14', now())", [userId]);
+    await pool.query(
+      `INSERT INTO profiles (user_id, display_name, bio, gender, city_id, interests, photo_ids, created_at)
+       VALUES ($1, 'Maya', '', 'woman', $2, '{}', '{}', now())`,
+      [userId, TEST_CITIES.york.id],
+    );
+
+    const viewer = await createTestUser(await startUpgradedServer());
+
+    expect(await listCandidateIds(viewer)).toEqual([userId]);
   });
 
   it('excludes a Match that did not come from likes', async () => {

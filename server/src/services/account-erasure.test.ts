@@ -95,7 +95,7 @@ it('the marked user has a row in every personal table, so a new table cannot esc
 
   const tables = await server.queryRows<{ name: string }>(
     `SELECT DISTINCT conrelid::regclass::text AS name FROM pg_constraint
-     WHERE confrelid = 'users'::regclass AND conrelid::regclass::text <> ALL ($1)`,
+     WHERE confrelid IN ('users'::regclass, 'profiles'::regclass) AND conrelid::regclass::text <> ALL ($1)`,
     [SHARED_TABLES],
   );
 
