@@ -7,6 +7,7 @@ import {
   type Transaction,
 } from './database';
 import { buildUserSummaryColumn, type UserSummaryRow } from './user-summaries';
+import { buildUserLock } from './users';
 import type { Hello } from '../lib/hellos';
 import type { PairScope } from '../lib/pair-scope';
 import type { Pair } from '../lib/pairs';
@@ -42,6 +43,12 @@ export function insertHello(
 
 export function findHelloRow(db: Queryable, helloId: string): Promise<HelloRow | null> {
   return queryOptionalRow<HelloRow>(db, `SELECT ${HELLO_COLUMNS} FROM hellos WHERE id = $1`, [helloId]);
+}
+
+/** Takes the locks of `lockUsers` on both users of a Hello that `userId` is in. */
+export async function lockHelloUsers(db: Transaction, helloId: string, userId: string): Promise<void> {
+  const idArray = 'SELECT ARRAY[user_a, user_b] FROM hellos WHERE id = $1 AND $2 IN (user_a, user_b)';
+  await executeStatement(db, buildUserLock(idArray), [helloId, userId]);
 }
 
 export function lockHelloRow(db: Transaction, helloId: string): Promise<HelloRow | null> {

@@ -10,6 +10,7 @@ import {
   type Transaction,
 } from './database';
 import { buildUserSummaryColumn, type UserSummaryRow } from './user-summaries';
+import { buildUserLock } from './users';
 import type { ClosedInviteState } from '../lib/invites';
 import type { PairScope } from '../lib/pair-scope';
 import type { Pair } from '../lib/pairs';
@@ -43,8 +44,10 @@ export function insertInvite(db: Queryable, invite: NewInvite, createdAt: Date, 
   );
 }
 
-export function findInvite(db: Queryable, inviteId: string): Promise<InviteRow | null> {
-  return queryOptionalRow<InviteRow>(db, `SELECT ${INVITE_COLUMNS} FROM invites WHERE id = $1`, [inviteId]);
+/** Takes the locks of `lockUsers` on both users of an invite to `recipientId`. */
+export async function lockInviteUsers(db: Transaction, inviteId: string, recipientId: string): Promise<void> {
+  const idArray = 'SELECT ARRAY[from_id, to_id] FROM invites WHERE id = $1 AND to_id = $2';
+  await executeStatement(db, buildUserLock(idArray), [inviteId, recipientId]);
 }
 
 export function lockInvite(db: Transaction, inviteId: string): Promise<InviteRow | null> {

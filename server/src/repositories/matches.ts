@@ -1,6 +1,6 @@
 import type { Match, MatchSource } from '@charmade/contract/matches';
 
-import { executeStatement, type Queryable, queryOneRow, queryOptionalRow, queryRows } from './database';
+import { executeStatement, type Queryable, queryOptionalRow, queryRows } from './database';
 import type { UserSummaryRow } from './user-summaries';
 import type { PairScope } from '../lib/pair-scope';
 import type { Pair } from '../lib/pairs';
@@ -49,16 +49,16 @@ export function findPairMatch(db: Queryable, userIds: Pair<string>): Promise<Mat
 
 export async function insertMatch(
   db: Queryable,
+  matchId: string,
   userIds: Pair<string>,
   source: MatchSource,
   now: Date,
-): Promise<string> {
-  const row = await queryOneRow<{ id: string }>(
+): Promise<void> {
+  await executeStatement(
     db,
-    'INSERT INTO matches (user_a, user_b, source, created_at) VALUES ($1, $2, $3, $4) RETURNING id',
-    [...userIds.toSorted(), source, now],
+    'INSERT INTO matches (id, user_a, user_b, source, created_at) VALUES ($1, $2, $3, $4, $5)',
+    [matchId, ...userIds.toSorted(), source, now],
   );
-  return row.id;
 }
 
 export function markMatchesEnded(

@@ -35,9 +35,14 @@ export function findAccountAccess(db: Queryable, userId: string): Promise<Accoun
   );
 }
 
+/** Builds the statement of `lockUsers` for the SQL expression `idArray`. */
+export function buildUserLock(idArray: string): string {
+  return `SELECT FROM users WHERE id = ANY ((${idArray})::uuid[]) ORDER BY id FOR NO KEY UPDATE`;
+}
+
 /** Locks the user rows in id order, so concurrent commands cannot deadlock. Take this lock before any other. */
 export async function lockUsers(db: Transaction, userIds: readonly string[]): Promise<void> {
-  await executeStatement(db, 'SELECT FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [userIds]);
+  await executeStatement(db, buildUserLock('$1'), [userIds]);
 }
 
 /** Takes the same lock as `lockUsers` on one user, and returns the row. */

@@ -93,6 +93,9 @@ export async function moveHelloMessages(
   helloId: string,
   conversationId: string,
 ): Promise<void> {
-  await attachHelloMessages(db, helloId, conversationId, context.clock.now());
-  announceToMembers(context, db, await listMembers(db, conversationId));
+  const [, members] = await Promise.all([
+    attachHelloMessages(db, helloId, conversationId, context.clock.now()),
+    listMembers(db, conversationId),
+  ]);
+  announceToMembers(context, db, members);
 }

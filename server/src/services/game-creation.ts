@@ -40,9 +40,11 @@ export async function createGame(context: ServiceContext, db: Transaction, newGa
   const state = createGameState(roundClues, dateSeconds, createdAt.getTime());
   const dueAt = getDueTime({ state, oldestHeartbeatAt: null });
 
-  await insertGame(db, { id, playerIds, origin, conversationId, state, dueAt, createdAt });
-  await claimParticipants(db, playerIds, { gameId: id });
-  const game = await lockGame(db, id);
+  const [, , game] = await Promise.all([
+    insertGame(db, { id, playerIds, origin, conversationId, state, dueAt, createdAt }),
+    claimParticipants(db, playerIds, { gameId: id }),
+    lockGame(db, id),
+  ]);
   db.afterCommit(() => announceGame(context, game));
   return id;
 }

@@ -53,7 +53,7 @@ async function resolveChoices(context: ServiceContext, db: Transaction, game: Ga
     source: game.origin === 'rush' ? 'rush' : 'game',
   });
   if (conversationId && isMutualYes(state.choices)) {
-    const helloId = await findReplacedHelloId(db, game.id);
+    const helloId = game.origin === 'hello' && (await findReplacedHelloId(db, game.id));
     if (helloId) await moveHelloMessages(context, db, helloId, conversationId);
     const maxScore = getMaxScore(state.rounds.length);
     await addSystemMessage(context, db, conversationId, { type: 'game_score', score: calculateScore(state), maxScore });
@@ -70,7 +70,10 @@ export async function applySideEffects(
 ): Promise<GameRow> {
   if (!hasSideEffects(previousState, game.state)) return game;
   const now = context.clock.now();
-  await updateParticipants(db, game, now);
-  if (getStage(previousState) === 'playing') await recordSeenClues(db, game, now);
-  return game.state.phase === 'finished' ? resolveChoices(context, db, game) : game;
+  const [, , resolvedGame] = await Promise.all([
+    updateParticipants(db, game, now),
+    getStage(previousState) === 'playing' && recordSeenClues(db, game, now),
+    game.state.phase === 'finished' ? resolveChoices(context, db, game) : game,
+  ]);
+  return resolvedGame;
 }

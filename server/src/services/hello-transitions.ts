@@ -7,8 +7,7 @@ import { advanceHello, assertHelloParticipant, getHelloVersion, type Hello } fro
 import { PAIR_INDEXES } from '../lib/pairs';
 import { deleteActiveParticipants, markParticipantsDeciding } from '../repositories/active-participants';
 import type { Transaction } from '../repositories/database';
-import { findHelloRow, type HelloRow, lockHelloRow, updateHello } from '../repositories/hellos';
-import { lockUsers } from '../repositories/users';
+import { type HelloRow, lockHelloRow, lockHelloUsers, updateHello } from '../repositories/hellos';
 
 async function updateParticipants(db: Transaction, { id, state, userIds, choices }: Hello): Promise<void> {
   const finishedUserIds = userIds.filter((_userId, index) => state !== 'deciding' || choices[index] !== null);
@@ -25,10 +24,12 @@ export async function saveHello(
 ): Promise<HelloRow> {
   const hello = { ...previous, ...next };
   const [userId, partnerId] = hello.userIds;
-  await updateHello(db, hello);
-  await updateParticipants(db, hello);
-  // A game invite sent inside the Hello ends with its three minutes.
-  if (previous.state === 'active') await cancelPendingInvites(context, db, { userId, partnerId });
+  await Promise.all([
+    updateHello(db, hello),
+    updateParticipants(db, hello),
+    // A game invite sent inside the Hello ends with its three minutes.
+    previous.state === 'active' && cancelPendingInvites(context, db, { userId, partnerId }),
+  ]);
 
   const viewerIndexes = PAIR_INDEXES.filter(
     (index) => getHelloVersion(hello, index) > getHelloVersion(previous, index),
@@ -46,8 +47,11 @@ export async function saveHelloProgress(
 ): Promise<HelloRow> {
   if (next.state === 'deciding') return saveHello(context, db, previous, next);
   const conversationId = await applyChoiceOutcome(context, db, { ...next, source: 'hello' });
-  if (conversationId && next.state === 'matched') await moveHelloMessages(context, db, next.id, conversationId);
-  return saveHello(context, db, previous, { ...next, conversationId });
+  const [, hello] = await Promise.all([
+    conversationId && next.state === 'matched' && moveHelloMessages(context, db, next.id, conversationId),
+    saveHello(context, db, previous, { ...next, conversationId }),
+  ]);
+  return hello;
 }
 
 /** Locks both users and then their Hello, and applies any deadline that has passed. */
@@ -57,10 +61,7 @@ export async function lockAndAdvanceHello(
   userId: string,
   helloId: string,
 ): Promise<HelloRow> {
-  const unlockedHello = await findHelloRow(db, helloId);
-  assertHelloParticipant(unlockedHello, userId);
-  await lockUsers(db, unlockedHello.userIds);
-  const hello = await lockHelloRow(db, helloId);
+  const [, hello] = await Promise.all([lockHelloUsers(db, helloId, userId), lockHelloRow(db, helloId)]);
   assertHelloParticipant(hello, userId);
 
   const advancedHello = advanceHello(hello, context.clock.now());

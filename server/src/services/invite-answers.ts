@@ -12,12 +12,11 @@ import { runInTransaction, type Transaction } from '../repositories/database';
 import {
   cancelInvitesSentBy,
   closePendingInvite,
-  findInvite,
   type InviteRow,
   lockInvite,
+  lockInviteUsers,
   saveInviteActivity,
 } from '../repositories/invites';
-import { lockUsers } from '../repositories/users';
 
 async function startActivity(
   context: ServiceContext,
@@ -36,20 +35,19 @@ async function startActivity(
 /** Starts the game or Hello, and cancels the other invites that the two have sent, which nobody can accept now. */
 export function acceptInvite(context: ServiceContext, recipientId: string, inviteId: string): Promise<Invite> {
   return runInTransaction(context.pool, async (db) => {
-    const unlockedInvite = await findInvite(db, inviteId);
-    if (unlockedInvite?.recipient.id !== recipientId) throw createInviteNotFoundError();
-    const userIds = [unlockedInvite.sender.id, recipientId];
-    await lockUsers(db, userIds);
-    const invite = await lockInvite(db, inviteId);
-    if (!invite) throw createInviteNotFoundError();
+    const [, invite] = await Promise.all([lockInviteUsers(db, inviteId, recipientId), lockInvite(db, inviteId)]);
+    if (invite?.recipient.id !== recipientId) throw createInviteNotFoundError();
     const now = context.clock.now();
     if (isRepeatedAnswer(invite, 'accepted', now)) return toInvite(context, recipientId, invite);
     assertInviteAnswerable(invite, now);
 
-    // Accepted before it starts anything, so the end of a Hello does not cancel it.
-    await closePendingInvite(db, inviteId, 'accepted');
-    const cancelledInvites = await cancelInvitesSentBy(db, userIds);
-    const acceptedInvite = await saveInviteActivity(db, inviteId, await startActivity(context, db, invite));
+    const [, cancelledInvites, activity] = await Promise.all([
+      // Accepted before it starts anything, so the end of a Hello does not cancel it.
+      closePendingInvite(db, inviteId, 'accepted'),
+      cancelInvitesSentBy(db, [invite.sender.id, recipientId]),
+      startActivity(context, db, invite),
+    ]);
+    const acceptedInvite = await saveInviteActivity(db, inviteId, activity);
     db.afterCommit(() => emitInviteStates(context, [acceptedInvite, ...cancelledInvites]));
     return toInvite(context, recipientId, acceptedInvite);
   });

@@ -4,7 +4,7 @@ import { createProfileNotFoundError } from './candidates';
 import type { ServiceContext } from './context';
 import { createMatch } from './matches';
 import { ApiError } from '../lib/api-error';
-import { calculateLikeAllowance } from '../lib/like-allowance';
+import { calculateLikeAllowance, type LikeUsage } from '../lib/like-allowance';
 import type { Pair } from '../lib/pairs';
 import { runInTransaction, type Transaction } from '../repositories/database';
 import {
@@ -22,9 +22,8 @@ function emitSparksChanged(context: ServiceContext, userId: string): void {
   context.emitter.emitToUser(userId, 'sparks:changed', {});
 }
 
-/** The lock on the sender's row keeps concurrent likes from reading the same count. */
-async function consumeLikeAllowance(db: Transaction, senderId: string, now: Date): Promise<void> {
-  const usage = await getLikeUsage(db, senderId, now);
+/** Read `usage` under the lock on the sender's row, so that concurrent likes do not read the same count. */
+async function consumeLikeAllowance(db: Transaction, senderId: string, usage: LikeUsage, now: Date): Promise<void> {
   const { remainingCount, resetsAt } = calculateLikeAllowance(usage, now);
   if (remainingCount === null) return;
   if (remainingCount <= 0) {
@@ -45,16 +44,19 @@ export async function sendLike(
   const userIds: Pair<string> = [senderId, recipientId];
 
   return runInTransaction(context.pool, async (db) => {
-    await lockUsers(db, userIds);
-    const pairLikes = await findPairLikes(db, senderId, recipientId);
+    const now = context.clock.now();
+    const [, pairLikes, usage] = await Promise.all([
+      lockUsers(db, userIds),
+      findPairLikes(db, senderId, recipientId),
+      getLikeUsage(db, senderId, now),
+    ]);
     if (!pairLikes) throw createProfileNotFoundError();
 
     const { sentKind, receivedKind } = pairLikes;
     if (sentKind === 'like' && receivedKind === 'like') return { match: await findPairMatch(db, userIds) };
     if (sentKind === kind) return { match: null };
 
-    const now = context.clock.now();
-    if (kind === 'like') await consumeLikeAllowance(db, senderId, now);
+    if (kind === 'like') await consumeLikeAllowance(db, senderId, usage, now);
     if (kind === 'like' && receivedKind === 'like') return { match: await createMatch(context, db, userIds, 'swipe') };
 
     await upsertLike(db, senderId, recipientId, kind, now);

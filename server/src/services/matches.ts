@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Match, MatchSource } from '@charmade/contract/matches';
 import type { Page } from '@charmade/contract/pages';
 
@@ -28,7 +30,7 @@ function toMatch(context: ServiceContext, viewerId: string, row: MatchRow): Matc
   return { ...row, partner: toUserSummary(context, viewerId, row.partner) };
 }
 
-function announceMatch(context: ServiceContext, userId: string, match: Match): void {
+function emitMatch(context: ServiceContext, userId: string, match: Match): void {
   context.emitter.emitToUser(userId, 'match:created', match);
   // A mutual like opens the match screen, which needs no banner above it.
   if (match.source === 'swipe') return;
@@ -38,6 +40,11 @@ function announceMatch(context: ServiceContext, userId: string, match: Match): v
     body: `You and ${match.partner.displayName} can chat now.`,
     conversationId: match.conversationId,
   });
+}
+
+async function announceMatch(context: ServiceContext, db: Transaction, userId: string, matchId: string): Promise<void> {
+  const row = await findMatchRow(db, userId, matchId);
+  if (row) db.afterCommit(() => emitMatch(context, userId, toMatch(context, userId, row)));
 }
 
 /**
@@ -55,16 +62,15 @@ export async function createMatch(
 
   const now = context.clock.now();
   const [firstUserId, secondUserId] = userIds;
-  const id = await insertMatch(db, userIds, source, now);
-  const conversationId = await createConversation(context, db, id, userIds);
-  await upsertLike(db, firstUserId, secondUserId, 'like', now);
-  await upsertLike(db, secondUserId, firstUserId, 'like', now);
-  if (source === 'swipe') await insertUnseenMatch(db, id, userIds);
-
-  for (const userId of userIds) {
-    const row = await findMatchRow(db, userId, id);
-    if (row) db.afterCommit(() => announceMatch(context, userId, toMatch(context, userId, row)));
-  }
+  const id = randomUUID();
+  const [, conversationId] = await Promise.all([
+    insertMatch(db, id, userIds, source, now),
+    createConversation(context, db, id, userIds),
+    upsertLike(db, firstUserId, secondUserId, 'like', now),
+    upsertLike(db, secondUserId, firstUserId, 'like', now),
+    source === 'swipe' && insertUnseenMatch(db, id, userIds),
+    ...userIds.map((userId) => announceMatch(context, db, userId, id)),
+  ]);
   return { id, conversationId };
 }
 
