@@ -38,18 +38,26 @@ export function isKnownCity(db: Queryable, cityId: number): Promise<boolean> {
   return queryExists(db, 'SELECT FROM cities WHERE id = $1', [cityId]);
 }
 
-/** Whole names come first, so that larger cities with a longer name never crowd out a small town. */
+const SELECT_PREFIX_MATCHES = `
+  SELECT id, name, region, country, population, search_name = name_prefix AS is_whole_name
+  FROM cities
+  WHERE search_name >= name_prefix AND search_name < name_prefix || U&'\\+10FFFF' AND search_area LIKE area_pattern`;
+
+/**
+ * Whole names come first, so that larger cities with a longer name never crowd out a small town.
+ * The small towns are read only when the larger cities, which have their own index, are too few.
+ */
 export function listMatchingCities(db: Queryable, terms: CitySearchTerm[], limit: number): Promise<City[]> {
   return queryRows<City>(
     db,
     `SELECT id, name, region, country
-     FROM unnest($1::text[], $2::text[]) AS terms (name_prefix, area_pattern),
-     LATERAL (SELECT id, name, region, country, population, search_name = name_prefix AS is_whole_name
-              FROM cities
-              WHERE search_name >= name_prefix AND search_name < name_prefix || U&'\\+10FFFF'
-                AND search_area LIKE area_pattern
-              ORDER BY is_whole_name DESC, population DESC
-              LIMIT $3) AS matching_cities
+     FROM unnest($1::text[], $2::text[]) AS terms (name_prefix, area_pattern), LATERAL (
+       WITH large_cities AS (${SELECT_PREFIX_MATCHES} AND population >= 20000 ORDER BY population DESC LIMIT $3)
+       TABLE large_cities
+       UNION ALL (${SELECT_PREFIX_MATCHES} AND search_name = name_prefix)
+       UNION ALL (${SELECT_PREFIX_MATCHES} AND (SELECT count(*) FROM large_cities) < $3
+                  ORDER BY population DESC LIMIT $3)
+     ) AS matching_cities
      GROUP BY id, name, region, country, population
      ORDER BY bool_or(is_whole_name) DESC, population DESC, id
      LIMIT $3`,

@@ -48,6 +48,12 @@ it('also reads an abbreviation as the start of a longer word', async () => {
   expect(await searchCities('st')).toContain('Stockholm | Stockholm | Sweden');
 });
 
+it('puts a small town with the whole name ahead of many large cities', async () => {
+  const [firstCity] = await searchCities('bar');
+
+  expect(firstCity).toMatch(/^Bar \|/);
+});
+
 it('returns at most 25 cities', async () => {
   expect(await searchCities('san')).toHaveLength(25);
 });
