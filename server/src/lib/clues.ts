@@ -16,15 +16,19 @@ export interface RoundClues {
 }
 
 const ROUNDS_PER_DIFFICULTY = 2;
+const CLUES_PER_DIFFICULTY = 2 * ROUNDS_PER_DIFFICULTY;
 
 /** The id comes from the text, so reordering the catalog leaves each player's history valid. */
 export function getClueId(clue: Clue): string {
   return normalizeGuess(clue.text);
 }
 
-function shuffleClues(clues: RatedClue[], getRandom: () => number): RatedClue[] {
-  const entries = clues.map((clue) => ({ clue, sortKey: getRandom() }));
-  return entries.sort((a, b) => a.sortKey - b.sortKey).map(({ clue }) => clue);
+/** Draws up to `count` distinct clues at random. */
+function sampleClues(clues: RatedClue[], count: number, getRandom: () => number): RatedClue[] {
+  const remainingClues = [...clues];
+  return Array.from({ length: count }).flatMap(() =>
+    remainingClues.splice(Math.floor(getRandom() * remainingClues.length), 1),
+  );
 }
 
 function getClueAt(clues: RatedClue[], index: number): Clue {
@@ -44,12 +48,15 @@ export function selectRoundClues(
   getRandom: () => number,
 ): RoundClues[] {
   const seenIds = new Set(seenClueIds);
-  const unseenClues = [...catalog].flatMap(([id, clue]) => (seenIds.has(id) ? [] : clue));
+  const unseenClues = [...catalog].filter(([id]) => !seenIds.has(id)).map(([, clue]) => clue);
   const seenClues = seenClueIds.flatMap((id) => catalog.get(id) ?? []);
-  const rankedClues = [...shuffleClues(unseenClues, getRandom), ...seenClues];
 
   const rounds = [1, getRandom() < 0.5 ? 2 : 3].flatMap((difficulty) => {
-    const clues = rankedClues.filter((clue) => clue.difficulty === difficulty);
+    const isOfDifficulty = (clue: RatedClue): boolean => clue.difficulty === difficulty;
+    const clues = [
+      ...sampleClues(unseenClues.filter(isOfDifficulty), CLUES_PER_DIFFICULTY, getRandom),
+      ...seenClues.filter(isOfDifficulty),
+    ];
     return Array.from({ length: ROUNDS_PER_DIFFICULTY }, (_value, index) => ({
       clue: getClueAt(clues, index),
       spareClue: getClueAt(clues, ROUNDS_PER_DIFFICULTY + index),
