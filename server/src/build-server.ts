@@ -1,7 +1,8 @@
+import { getCompiledSchema } from '@charmade/contract/compiled-schemas';
 import { MAX_PAYLOAD_BYTES } from '@charmade/contract/transport';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { Server as SocketServer } from 'socket.io';
+import { LruMap } from 'toad-cache';
 import type { z } from 'zod';
 
 import { createSocketEmitter } from './adapters/emitter';
@@ -21,6 +22,7 @@ import { healthRoutes } from './routes/health';
 import type { ServerDependencies, ServiceContext } from './services/context';
 
 const REQUEST_TIMEOUT_MS = 120_000;
+const MAX_CACHED_GAMES = 5_000;
 
 export interface Server {
   app: FastifyInstance;
@@ -49,14 +51,24 @@ export function buildServer(dependencies: ServerDependencies, options: ServerOpt
   });
   const pool = createPool(config.databaseUrl, config.databasePoolSize, app.log);
   const io = createSocketServer(app.server);
-  const context: ServiceContext = { ...dependencies, pool, emitter: createSocketEmitter(io), logger: app.log };
+  const context: ServiceContext = {
+    ...dependencies,
+    pool,
+    emitter: createSocketEmitter(io),
+    gameCache: new LruMap(MAX_CACHED_GAMES),
+    logger: app.log,
+  };
 
   app.setValidatorCompiler<z.ZodType>(
     ({ schema }) =>
       (input) =>
         validateInput(schema, input),
   );
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(getCompiledSchema(schema).parse(reply)),
+  );
   app.setErrorHandler(sendErrorReply);
   app.setNotFoundHandler(sendNotFoundReply);
   registerAppVersionCheck(app, config.minAppVersion);

@@ -1,5 +1,7 @@
+import { getCompiledSchema } from '@charmade/contract/compiled-schemas';
 import { type ServerEventName, type ServerEventPayload, serverEvents } from '@charmade/contract/events';
 import type { Server } from 'socket.io';
+
 
 /** Sends events to a user's sockets. Each payload passes its schema, which drops undeclared fields. */
 export interface Emitter {
@@ -13,22 +15,51 @@ export interface Emitter {
   disconnectUser(userId: string): void;
 }
 
+interface RoomEvent {
+  /** Empty for an event to every socket. */
+  rooms: string[];
+  name: ServerEventName;
+  payload: unknown;
+}
+
+const RELAY_EVENT_NAME = 'relay';
+
 export function getUserRoom(userId: string): string {
   return `user:${userId}`;
 }
 
+function createRoomEvent(rooms: string[], name: ServerEventName, payload: unknown): RoomEvent {
+  return { rooms, name, payload: getCompiledSchema(serverEvents[name]).parse(payload) };
+}
+
 export function createSocketEmitter(io: Server): Emitter {
+  const unrelayedEvents: RoomEvent[] = [];
+
+  function emitLocally({ rooms, name, payload }: RoomEvent): void {
+    io.local.to(rooms).emit(name, payload);
+  }
+
+  // A broadcast through the adapter would cost one NOTIFY an event, and local sockets would wait for it.
+  function emitEverywhere(event: RoomEvent): void {
+    emitLocally(event);
+    if (unrelayedEvents.length === 0)
+      setImmediate(() => io.serverSideEmit(RELAY_EVENT_NAME, unrelayedEvents.splice(0)));
+    unrelayedEvents.push(event);
+  }
+
+  io.on(RELAY_EVENT_NAME, (events: RoomEvent[]) => events.forEach(emitLocally));
+
   return {
     emitToUser(userId, name, payload) {
-      io.to(getUserRoom(userId)).emit<string>(name, serverEvents[name].parse(payload));
+      emitEverywhere(createRoomEvent([getUserRoom(userId)], name, payload));
     },
     emitToPlayer(userId, name, payload) {
       const room = getUserRoom(userId);
-      const scope = io.sockets.adapter.rooms.has(room) ? io.local : io;
-      scope.to(room).emit<string>(name, serverEvents[name].parse(payload));
+      const emitEvent = io.sockets.adapter.rooms.has(room) ? emitLocally : emitEverywhere;
+      emitEvent(createRoomEvent([room], name, payload));
     },
     emitToAll(name, payload) {
-      io.emit<string>(name, serverEvents[name].parse(payload));
+      emitEverywhere(createRoomEvent([], name, payload));
     },
     disconnectUser(userId) {
       io.in(getUserRoom(userId)).disconnectSockets(true);

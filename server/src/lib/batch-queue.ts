@@ -26,6 +26,8 @@ export function createBatchQueue<Input, Output>(
     const index = batch.inputs.push(input) - 1;
     const output = (await batch.outputs)[index];
     if (output === undefined) throw new Error(`processBatch returned no output at index ${index}`);
+    // Spread over the pause, the callers' next steps do not block the event loop together.
+    if (index > 0) await sleep(Math.ceil((pauseMs * index) / batch.inputs.length));
     return output;
   };
 }

@@ -43,6 +43,11 @@ const WRONG_PHASE_MESSAGES: Record<GamePhase, string> = {
   abandoned: 'This game has ended.',
 };
 
+/** Also the answer for another pair's game, so an id reveals nothing. */
+export function createGameNotFoundError(): ApiError {
+  return new ApiError(404, 'game_not_found', "We can't find that game.");
+}
+
 function assertCommandAllowed(state: GameState, command: GameCommand): void {
   const { phases, role } = PRECONDITIONS[command.type];
   if ('roundNumber' in command && command.roundNumber !== state.roundNumber) {

@@ -1,3 +1,4 @@
+import { getCompiledSchema } from '@charmade/contract/compiled-schemas';
 import { MAX_PAYLOAD_BYTES } from '@charmade/contract/transport';
 import { z } from 'zod';
 
@@ -15,7 +16,7 @@ export function validateInput<Output>(
   schema: z.ZodType<Output>,
   input: unknown,
 ): { value: Output; error?: undefined } | { error: ApiError } {
-  const result = schema.safeParse(input, { error: formatDefaultMessage });
+  const result = getCompiledSchema(schema).safeParse(input, { error: formatDefaultMessage });
   if (result.success) return { value: result.data };
   return { error: new ApiError(400, 'invalid_input', result.error.issues[0]?.message ?? result.error.message) };
 }

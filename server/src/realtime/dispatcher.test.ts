@@ -16,7 +16,7 @@ function readStoredState() {
 }
 
 describe('an event whose own statement reads the account status', () => {
-  it.each(['game:heartbeat', 'game:guess', 'message:send'])(
+  it.each(['game:heartbeat', 'game:guess', 'game:leave', 'message:send'])(
     'refuses a valid %s from a suspended account, and changes nothing',
     async (name) => {
       const { game, sam, conversationId } = await createConnectedGame(server);

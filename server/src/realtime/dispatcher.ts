@@ -1,4 +1,6 @@
+import { getCompiledSchema } from '@charmade/contract/compiled-schemas';
 import { type Acknowledgement, type ClientEventName, clientEvents } from '@charmade/contract/events';
+import { gameClientEvents } from '@charmade/contract/games';
 
 import type { EventHandlers, EventSource } from './event-handlers';
 import { createGameEventHandlers } from './games';
@@ -12,10 +14,10 @@ import type { ServiceContext } from '../services/context';
 import { resolveApiError } from '../services/errors';
 
 /**
- * The most frequent events. The first statement of each finds nothing for an account that is not active, so the
- * guard's round trip is needed only after a refusal, to name the account's status as its cause.
+ * The first statement of each of these finds nothing for an account that is not active, so the guard's
+ * round trip is needed only after a refusal, to name the account's status as its cause.
  */
-const SELF_GUARDED_EVENTS: ClientEventName[] = ['game:heartbeat', 'game:guess', 'message:send'];
+const SELF_GUARDED_EVENTS = [...Object.keys(gameClientEvents), 'message:send'];
 
 export type EventDispatcher = (name: string, payload: unknown, source: EventSource) => Promise<Acknowledgement>;
 
@@ -38,7 +40,7 @@ export function createEventDispatcher(context: ServiceContext): EventDispatcher 
     if (input.error) throw input.error;
     // TypeScript cannot tell that the schema and the handler belong to the same event.
     const reply: unknown = await handlers[name](input.value as never, source);
-    return { ...clientEvents[name].reply.parse(reply ?? {}), ok: true };
+    return { ...getCompiledSchema(clientEvents[name].reply).parse(reply ?? {}), ok: true };
   }
 
   async function runGuardedHandler(
@@ -49,7 +51,8 @@ export function createEventDispatcher(context: ServiceContext): EventDispatcher 
     const runGuard = (): Promise<void> => authorizeUser(context, source.userId, 'adult');
     if (!SELF_GUARDED_EVENTS.includes(name)) return runGuard().then(() => runHandler(name, payload, source));
     return runHandler(name, payload, source).catch(async (error: unknown) => {
-      if (error instanceof ApiError) await runGuard();
+      // A flood must not cost a statement for each refusal.
+      if (error instanceof ApiError && error.code !== 'rate_limited') await runGuard();
       throw error;
     });
   }

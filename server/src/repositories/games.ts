@@ -37,13 +37,16 @@ export interface GameGuess {
   receivedAt: Date;
 }
 
+const OLDEST_HEARTBEAT_COLUMN =
+  '(SELECT min(last_heartbeat_at) FROM active_participants WHERE game_id = games.id) AS "oldestHeartbeatAt"';
+
 const SELECT_GAMES = `
   SELECT games.id, origin, conversation_id AS "conversationId", state, revision,
          json_build_array(
            json_build_object('id', player_a, 'displayName', profile_a.display_name, 'photoId', profile_a.photo_ids[1]),
            json_build_object('id', player_b, 'displayName', profile_b.display_name, 'photoId', profile_b.photo_ids[1])
          ) AS players,
-         (SELECT min(last_heartbeat_at) FROM active_participants WHERE game_id = games.id) AS "oldestHeartbeatAt"
+         ${OLDEST_HEARTBEAT_COLUMN}
   FROM games
   LEFT JOIN profiles AS profile_a ON profile_a.user_id = player_a
   LEFT JOIN profiles AS profile_b ON profile_b.user_id = player_b`;
@@ -100,28 +103,32 @@ export function claimDueGames(db: Queryable, now: Date, retryAt: Date, limit: nu
   );
 }
 
-/** Saves `game`, and `guess` as its latest guess. Saves nothing and returns false when `game.revision` is stale. */
+/**
+ * Saves `game`, and `guess` as its latest guess, and returns the saved game. Saves nothing and returns null
+ * when `game.revision` is stale, or when the guesser's account is not active.
+ */
 export async function updateGameRow(
   db: Queryable,
   game: GameRow,
   dueAt: Date | null,
-  guess: Pick<GameGuess, 'text' | 'receivedAt'> | null,
-): Promise<boolean> {
+  guess: Omit<GameGuess, 'roundNumber'> | null,
+): Promise<GameRow | null> {
   const { id, revision, state, conversationId } = game;
-  const updatedCount = await executeStatement(
+  const guessValues = [state.roundNumber, state.guessCount, guess?.text, guess?.receivedAt, guess?.guesserId];
+  const savedColumns = await queryOptionalRow<Pick<GameRow, 'revision' | 'oldestHeartbeatAt'>>(
     db,
     `WITH updated AS (
        UPDATE games SET revision = revision + 1, state = $3, conversation_id = $4, due_at = $5
-       WHERE id = $1 AND revision = $2
-       RETURNING id
+       WHERE id = $1 AND revision = $2 AND NOT EXISTS (SELECT FROM users WHERE id = $10 AND status <> 'active')
+       RETURNING revision, ${OLDEST_HEARTBEAT_COLUMN}
      ), inserted AS (
        INSERT INTO game_guesses (game_id, round_number, guess_number, text, received_at)
-       SELECT id, $6, $7, $8, $9 FROM updated WHERE $8::text IS NOT NULL
+       SELECT $1, $6, $7, $8, $9 FROM updated WHERE $8::text IS NOT NULL
      )
-     SELECT FROM updated`,
-    [id, revision, state, conversationId, dueAt, state.roundNumber, state.guessCount, guess?.text, guess?.receivedAt],
+     SELECT * FROM updated`,
+    [id, revision, state, conversationId, dueAt, ...guessValues],
   );
-  return updatedCount === 1;
+  return savedColumns && { ...game, ...savedColumns };
 }
 
 /** Lists every guess of a game, oldest first. */

@@ -17,6 +17,7 @@ interface HeartbeatRow {
 /**
  * Returns one row for each heartbeat, in order. A heartbeat over `timeoutMs` after the last one is not
  * saved, so it cannot revive a dropped game. Locked rows are skipped, so a batch never waits or deadlocks.
+ * The commit does not wait for the disk: after a database crash, `clampHeartbeats` replaces what was lost.
  */
 export function saveHeartbeats(db: Queryable, heartbeats: Heartbeat[], timeoutMs: number): Promise<HeartbeatRow[]> {
   return queryRows<HeartbeatRow>(
@@ -44,7 +45,7 @@ export function saveHeartbeats(db: Queryable, heartbeats: Heartbeat[], timeoutMs
              FROM active_participants AS sender
              JOIN active_participants AS partner ON partner.user_id = sender.partner_id
              WHERE sender.user_id = heartbeats.user_id) AS "partnerHeartbeatAt"
-     FROM heartbeats
+     FROM heartbeats, set_config('synchronous_commit', 'off', true)
      ORDER BY batch_index`,
     [
       heartbeats.map(({ userId }) => userId),

@@ -3,8 +3,8 @@ import { HEARTBEAT_INTERVAL_MS } from '@charmade/contract/games';
 import { differenceInMilliseconds, subMilliseconds } from 'date-fns';
 
 import type { ServiceContext } from './context';
-import { createGameNotFoundError } from './games';
 import { createBatchQueue } from '../lib/batch-queue';
+import { createGameNotFoundError } from '../lib/game-commands';
 import { RECONNECT_TIMEOUT_MS } from '../lib/game-phases';
 import { getStage } from '../lib/game-state';
 import { clampHeartbeats, type Heartbeat, saveHeartbeats } from '../repositories/heartbeats';

@@ -2,9 +2,8 @@ import type { GameSnapshot } from '@charmade/contract/games';
 
 import type { ServiceContext } from './context';
 import { toGameSnapshot } from './game-snapshots';
-import { getDueTime, updateGame } from './game-updates';
-import { ApiError } from '../lib/api-error';
-import type { GameAction } from '../lib/game-commands';
+import { getDueTime, updateCachedGame, updateGame } from './game-updates';
+import { createGameNotFoundError, type GameAction } from '../lib/game-commands';
 import { getStage } from '../lib/game-state';
 import { PAIR_INDEXES, type PairIndex } from '../lib/pairs';
 import { findGameForActiveUser, type GameRow } from '../repositories/games';
@@ -12,20 +11,20 @@ import { canSeeEachOther } from '../repositories/visibility';
 
 const HIDDEN_PARTNER_NAME = 'Your partner';
 
-/** Also the answer for another pair's game, so an id reveals nothing. */
-export function createGameNotFoundError(): ApiError {
-  return new ApiError(404, 'game_not_found', "We can't find that game.");
+interface OwnGame {
+  game: GameRow;
+  playerIndex: PairIndex;
 }
 
-async function getOwnGame(
-  context: ServiceContext,
-  userId: string,
-  gameId: string,
-): Promise<{ game: GameRow; playerIndex: PairIndex }> {
-  const game = await findGameForActiveUser(context.pool, gameId, userId);
+function toOwnGame(game: GameRow | null | undefined, userId: string): OwnGame | null {
   const playerIndex = PAIR_INDEXES.find((index) => game?.players[index].id === userId);
-  if (!game || playerIndex === undefined) throw createGameNotFoundError();
-  return { game, playerIndex };
+  return game && playerIndex !== undefined ? { game, playerIndex } : null;
+}
+
+async function getOwnGame(context: ServiceContext, userId: string, gameId: string): Promise<OwnGame> {
+  const ownGame = toOwnGame(await findGameForActiveUser(context.pool, gameId, userId), userId);
+  if (!ownGame) throw createGameNotFoundError();
+  return ownGame;
 }
 
 export async function performGameAction(
@@ -34,6 +33,12 @@ export async function performGameAction(
   gameId: string,
   action: GameAction,
 ): Promise<void> {
+  // A round's guesses come from one player, so this process has usually saved the latest revision.
+  const cached = action.type === 'guess' && toOwnGame(context.gameCache.get(gameId), userId);
+  if (cached) {
+    const command = { ...action, playerIndex: cached.playerIndex };
+    if (await updateCachedGame(context, cached.game, { command, time: receivedAt })) return;
+  }
   const { game, playerIndex } = await getOwnGame(context, userId, gameId);
   await updateGame(context, game, { command: { ...action, playerIndex }, time: receivedAt });
 }
