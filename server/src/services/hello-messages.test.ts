@@ -93,6 +93,22 @@ it("counts a Hello's messages and a chat's towards one limit", async () => {
   expect(acknowledgement).toMatchObject({ ok: false, code: 'rate_limited' });
 });
 
+it('lists no messages of a matched Hello after a block and an unblock', async () => {
+  const { firstUser, secondUser, firstSocket, secondSocket, helloId } = await startStrangerHello(server);
+  const listMessages = async () => (await secondUser.sendRequest('GET', `/hellos/${helloId}/messages`)).body.items;
+  await sendHelloText(firstSocket, helloId, 'Hi');
+  await server.advanceClock(180);
+  for (const socket of [firstSocket, secondSocket]) {
+    await socket.sendEvent('hello:submit-choice', { helloId, choice: 'yes' });
+  }
+  expect(await listMessages()).toHaveLength(1);
+
+  await firstUser.sendRequest('PUT', `/blocks/${secondUser.id}`);
+  await firstUser.sendRequest('DELETE', `/blocks/${secondUser.id}`);
+
+  expect(await listMessages()).toEqual([]);
+});
+
 it('lists no messages once the Hello has closed', async () => {
   const { firstSocket, secondUser, helloId } = await startStrangerHello(server);
   await sendHelloText(firstSocket, helloId, 'Hi');

@@ -6,13 +6,21 @@ import type { ServiceContext } from './context';
 import { createMessagePage, decodeMessageCursor, toMessage } from './message-pages';
 import { createMessageIdInUseError } from './messages';
 import { assertHelloActive, assertHelloParticipant, getParticipantIndex } from '../lib/hellos';
-import { runInTransaction } from '../repositories/database';
+import { findConversationAccess } from '../repositories/conversations';
+import { type Queryable, runInTransaction } from '../repositories/database';
 import { findSentHelloMessage, insertHelloMessage, listHelloMessageRows } from '../repositories/hello-messages';
-import { findHelloRow, lockHelloRow } from '../repositories/hellos';
+import { findHelloRow, type HelloRow, lockHelloRow } from '../repositories/hellos';
 
 const PAGE_SIZE = 100;
 
-/** A closed Hello lists nothing: its messages are kept only as evidence for a report. */
+/** The messages of a closed Hello, or of a matched one whose conversation has ended, are kept only for a report. */
+async function canReadMessages(db: Queryable, hello: HelloRow, userId: string): Promise<boolean> {
+  if (hello.state === 'closed' || !hello.canSeePartner[getParticipantIndex(hello, userId)]) return false;
+  if (hello.state !== 'matched') return true;
+  const conversation = hello.conversationId ? await findConversationAccess(db, userId, hello.conversationId) : null;
+  return conversation !== null && conversation.state !== 'ended';
+}
+
 export async function listHelloMessages(
   context: ServiceContext,
   userId: string,
@@ -22,7 +30,7 @@ export async function listHelloMessages(
   const hello = await findHelloRow(context.pool, helloId);
   assertHelloParticipant(hello, userId);
   const beforeSequence = decodeMessageCursor(cursor);
-  const isReadable = hello.state !== 'closed' && hello.canSeePartner[getParticipantIndex(hello, userId)];
+  const isReadable = await canReadMessages(context.pool, hello, userId);
   const rows = isReadable ? await listHelloMessageRows(context.pool, helloId, beforeSequence, PAGE_SIZE + 1) : [];
   return createMessagePage(context, userId, rows, PAGE_SIZE);
 }
