@@ -7,6 +7,7 @@ import { createMatchedPair, createTestMatch } from '../test/matches';
 import { sendTestMessage } from '../test/messages';
 import { createTestReport } from '../test/reports';
 import type { TestServer } from '../test/server';
+import { waitForStaffCode } from '../test/staff';
 import { createTestUser } from '../test/users';
 
 const MODERATOR_EMAIL = 'moderator@charmade.test';
@@ -18,7 +19,7 @@ async function signInToConsole(server: TestServer, openApp: OpenApp): Promise<Pa
   await page.getByLabel('Email address').fill(MODERATOR_EMAIL);
   await page.getByRole('button', { name: 'Send me a code' }).click();
   await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
-  await page.getByLabel('Code').fill(server.inbox.getLatestCode(MODERATOR_EMAIL));
+  await page.getByLabel('Code').fill(await waitForStaffCode(server, MODERATOR_EMAIL));
   await page.getByRole('button', { name: 'Sign in' }).click();
   return page;
 }

@@ -1,4 +1,5 @@
 import type { TestServer } from './server';
+import { waitUntil } from './wait';
 import { SESSION_COOKIE } from '../server/src/admin/guard';
 import type { StaffRole } from '../server/src/lib/staff';
 import { upsertStaff } from '../server/src/repositories/staff';
@@ -56,4 +57,9 @@ export async function signInTestStaff(server: TestServer, role: StaffRole): Prom
   const client = createAdminClient(server);
   client.cookies.set(SESSION_COOKIE, await createStaffSession(server.context, staff));
   return client;
+}
+
+/** Resolves with the first code that is mailed to `email`, which the server sends after its reply. */
+export function waitForStaffCode({ inbox }: Pick<TestServer, 'inbox'>, email: string): Promise<string> {
+  return waitUntil(`a code for ${email}`, () => inbox.mails.find(({ to }) => to === email)?.code);
 }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startPeerServer } from '../../../test/peer-server';
 import { setUpTestServer } from '../../../test/server-suite';
 import { requestSignInCode } from '../../../test/sessions';
-import { type AdminClient, createAdminClient, signInTestStaff } from '../../../test/staff';
+import { type AdminClient, createAdminClient, signInTestStaff, waitForStaffCode } from '../../../test/staff';
 import { createTestUser } from '../../../test/users';
 import { deleteStaff, upsertStaff } from '../repositories/staff';
 
@@ -93,7 +93,7 @@ describe('sign-in', () => {
     const client = createAdminClient(server);
     await client.submitForm('/sign-in', { email: ' Moderator@Charmade.test ' });
 
-    await client.submitForm('/sessions', { email: EMAIL, code: server.inbox.getLatestCode(EMAIL) });
+    await client.submitForm('/sessions', { email: EMAIL, code: await waitForStaffCode(server, EMAIL) });
 
     expect((await client.getPage('/reports')).status).toBe(200);
   });
@@ -103,6 +103,21 @@ describe('sign-in', () => {
 
     expect(reply.html).toContain('<h1>Check your email</h1>');
     expect(server.inbox.mails).toEqual([]);
+  });
+
+  it.each([
+    ['refuses the mail', () => Promise.reject(new Error('SMTP failure'))],
+    ['never answers', () => new Promise<void>(() => {})],
+  ])('answers a staff address like any other when the mail server %s', async (_description, sendMail) => {
+    await upsertStaff(server.context.pool, EMAIL, 'moderator');
+    const mailerSpy = vi.spyOn(server.context.mailer, 'sendMail').mockImplementation(sendMail);
+    onTestFinished(() => mailerSpy.mockRestore());
+    const client = createAdminClient(server);
+
+    for (const email of [EMAIL, 'unknown@charmade.test']) {
+      expect((await client.submitForm('/sign-in', { email })).status).toBe(200);
+      expect((await client.submitForm('/sessions', { email, code: '000000' })).html).toContain('our latest email');
+    }
   });
 
   it('shows the code form to an address at its hourly limit', async () => {
@@ -154,7 +169,10 @@ describe('response headers', () => {
     const client = createAdminClient(httpsServer);
     await client.submitForm('/sign-in', { email: EMAIL });
 
-    const reply = await client.submitForm('/sessions', { email: EMAIL, code: httpsServer.inbox.getLatestCode(EMAIL) });
+    const reply = await client.submitForm('/sessions', {
+      email: EMAIL,
+      code: await waitForStaffCode(httpsServer, EMAIL),
+    });
 
     expect(reply.headers.get('set-cookie')).toMatch(
       /^staff_session=[\w-]+; Path=\/admin; HttpOnly; Secure; SameSite=Lax$/,

@@ -58,34 +58,53 @@ async function assertWithinCodeLimits(db: Transaction, requester: CodeRequester,
   }
 }
 
-/**
- * Mails a new code. Earlier ones stay valid, so that nobody else's request voids the code that the recipient is typing.
- * Without `isDeliverable` the request counts towards the limits and nothing is sent, so the reply does not show
- * whether the address is known.
- */
-export async function issueSignInCode(
-  context: ServiceContext,
-  request: CodeRequest,
-  { isDeliverable } = { isDeliverable: true },
-): Promise<void> {
+/** Earlier codes stay valid, so that nobody else's request voids the code that the recipient is typing. */
+async function createPendingCode(context: ServiceContext, request: CodeRequest): Promise<{ id: string; code: string }> {
   const now = context.clock.now();
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const requester = hashRequester(context, request);
-  const codeId = await runInTransaction(context.pool, async (db) => {
+  const id = await runInTransaction(context.pool, async (db) => {
     await assertWithinCodeLimits(db, requester, now);
     return insertPendingCode(db, requester, hashCode(context, request, code), now);
   });
+  return { id, code };
+}
 
+/** Returns whether the mail server accepted the mail, and logs a failure. */
+async function sendCodeMail({ mailer, logger }: ServiceContext, email: string, code: string): Promise<boolean> {
   try {
-    if (isDeliverable) await context.mailer.sendMail(createSignInMail(request.email, code));
+    await mailer.sendMail(createSignInMail(email, code));
+    return true;
   } catch (error) {
-    context.logger.warn({ err: error }, 'sign-in mail failed');
+    logger.warn({ err: error }, 'sign-in mail failed');
+    return false;
+  }
+}
+
+/** Mails a new code, or throws a 503. */
+export async function issueSignInCode(context: ServiceContext, request: CodeRequest): Promise<void> {
+  const { id, code } = await createPendingCode(context, request);
+  if (!(await sendCodeMail(context, request.email, code))) {
     // A code that was never sent must not count towards the limits.
-    await deleteCode(context.pool, codeId);
+    await deleteCode(context.pool, id);
     throw new ApiError(503, 'mail_failed', "We couldn't send the email. Check the address, or try again in a moment.");
   }
   // Activated any earlier, codes could be guessed without limit during an SMTP outage.
-  await activateCode(context.pool, codeId);
+  await activateCode(context.pool, id);
+}
+
+/**
+ * Stores a new code and, if `isDeliverable`, mails it in the background. The code counts towards the limits whatever
+ * the mail server does, so no reply or response time reveals `isDeliverable`.
+ */
+export async function issueCodeWithBackgroundMail(
+  context: ServiceContext,
+  request: CodeRequest,
+  { isDeliverable }: { isDeliverable: boolean },
+): Promise<void> {
+  const { id, code } = await createPendingCode(context, request);
+  await activateCode(context.pool, id);
+  if (isDeliverable) setImmediate(() => void sendCodeMail(context, request.email, code));
 }
 
 /** Uses up the recipient's valid code that equals `code`, or throws a 400. */

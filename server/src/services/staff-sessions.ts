@@ -4,7 +4,7 @@ import type { Credentials } from '@charmade/contract/sessions';
 import { addHours } from 'date-fns';
 
 import type { ServiceContext } from './context';
-import { consumeSignInCode, issueSignInCode } from './sign-in-codes';
+import { consumeSignInCode, issueCodeWithBackgroundMail } from './sign-in-codes';
 import { logStaffAction } from './staff-actions';
 import { ApiError } from '../lib/api-error';
 import { createKeyedHash } from '../lib/keyed-hash';
@@ -40,7 +40,11 @@ export async function createStaffSession(context: ServiceContext, staff: Staff):
 /** Answers alike for any address, so the sign-in page does not reveal who is on the staff. */
 export async function requestStaffCode(context: ServiceContext, email: string, ipAddress: string): Promise<void> {
   const staff = await findStaffByEmail(context.pool, email);
-  await issueSignInCode(context, { email, ipAddress, audience: 'staff' }, { isDeliverable: staff !== null });
+  await issueCodeWithBackgroundMail(
+    context,
+    { email, ipAddress, audience: 'staff' },
+    { isDeliverable: staff !== null },
+  );
 }
 
 /** Returns the new session's token. */
