@@ -1,4 +1,6 @@
-import { expect, it } from 'vitest';
+import { X509Certificate } from 'node:crypto';
+
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { verifyAppStoreReceipt } from './app-store-receipts';
 import { createCertificateChain } from '../../../dev/certificate-chain';
@@ -44,4 +46,36 @@ it('rejects every transaction when no root is configured', async () => {
   const verification = verifyAppStoreReceipt({ ...config, appStoreRootCertificate: undefined }, jws);
 
   await expect(verification).rejects.toThrow('APP_STORE_ROOT_CERTIFICATE is not set');
+});
+
+describe('a chain that has been verified before', () => {
+  async function createVerifiedChain() {
+    const chain = await createCertificateChain();
+    const { config, jws } = await signTransaction(chain);
+    await verifyAppStoreReceipt(config, jws);
+    return { chain, config, jws };
+  }
+
+  it('is not verified again', async () => {
+    const { config, jws } = await createVerifiedChain();
+    const verifySpy = vi.spyOn(X509Certificate.prototype, 'verify');
+    onTestFinished(() => verifySpy.mockRestore());
+
+    await verifyAppStoreReceipt(config, jws);
+
+    expect(verifySpy).not.toHaveBeenCalled();
+  });
+
+  it.each(['1990-01-01', '2050-01-01'])('is rejected for a transaction signed on %s', async (signedDate) => {
+    const { chain } = await createVerifiedChain();
+    const { config, jws } = await signTransaction(chain, { signedDate: Date.parse(signedDate) });
+
+    await expect(verifyAppStoreReceipt(config, jws)).rejects.toThrow('was not valid at signedDate');
+  });
+
+  it('is rejected under another root', async () => {
+    const [{ jws }, { config }] = [await createVerifiedChain(), await createVerifiedChain()];
+
+    await expect(verifyAppStoreReceipt(config, jws)).rejects.toThrow('does not lead to the configured root');
+  });
 });
