@@ -8,6 +8,10 @@ export async function scheduleFileDeletions(db: Queryable, photoIds: string[], d
   );
 }
 
+export async function cancelFileDeletions(db: Transaction, photoIds: string[]): Promise<void> {
+  await executeStatement(db, 'DELETE FROM photo_file_deletions WHERE photo_id = ANY($1)', [photoIds]);
+}
+
 /** Removes the scheduled deletion, to run or to cancel it. Of concurrent callers, only one receives true. */
 export async function claimFileDeletion(db: Transaction, photoId: string): Promise<boolean> {
   return (await executeStatement(db, 'DELETE FROM photo_file_deletions WHERE photo_id = $1', [photoId])) > 0;

@@ -47,11 +47,12 @@ export async function insertReport(db: Queryable, report: NewReport, now: Date):
   return rowCount > 0;
 }
 
-export async function countReportsSince(db: Queryable, reporterId: string, since: Date): Promise<number> {
+/** Leaves `report` itself out, so that repeating the last allowed report still succeeds. */
+export async function countOtherReportsSince(db: Queryable, report: NewReport, since: Date): Promise<number> {
   const row = await queryOneRow<{ reportCount: number }>(
     db,
-    'SELECT count(*)::int AS "reportCount" FROM reports WHERE reporter_id = $1 AND created_at > $2',
-    [reporterId, since],
+    'SELECT count(*)::int AS "reportCount" FROM reports WHERE reporter_id = $1 AND created_at > $2 AND id <> $3',
+    [report.reporterId, since, report.id],
   );
   return row.reportCount;
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { secondsInDay } from 'date-fns/constants';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createTestGame } from '../../../test/games';
 import { sendAcceptedInvite, sendHelloText, startStrangerHello } from '../../../test/hellos';
@@ -175,6 +175,56 @@ describe('evidence', () => {
     const conversationId = await createTestMatch(server, reporter, sam);
 
     await expect(createTestReport(reporter, sam, { conversationId, messageId })).rejects.toThrow('404 not_found');
+  });
+});
+
+describe('the copy of an evidence photo', () => {
+  function runAfterPhotoCopy(callback: () => Promise<unknown>): void {
+    const { photoStore } = server.context;
+    const { copyPhoto } = photoStore;
+    const copySpy = vi.spyOn(photoStore, 'copyPhoto').mockImplementation(async (sourceId, copyId) => {
+      await copyPhoto(sourceId, copyId);
+      await callback();
+    });
+    onTestFinished(() => copySpy.mockRestore());
+  }
+
+  async function countFilesAfterCleanup(): Promise<number> {
+    server.clock.advanceSeconds(600);
+    await server.runCleanupJobs();
+    return (await countStoredPhotos(server)).fileCount;
+  }
+
+  it('is complete before the report commits', async () => {
+    const { firstUser: maya, secondUser: sam } = await createMatchedPair(server);
+    const reportCounts: number[] = [];
+    runAfterPhotoCopy(async () => reportCounts.push((await listReports(sam)).length));
+
+    await createTestReport(maya, sam);
+
+    expect(reportCounts).toEqual([0]);
+  });
+
+  it('stays when the report commits', async () => {
+    const { firstUser: maya, secondUser: sam } = await createMatchedPair(server);
+
+    await createTestReport(maya, sam);
+
+    expect(await countFilesAfterCleanup()).toBe(6);
+  });
+
+  it('is deleted when the connection drops before the commit', async () => {
+    const { firstUser: maya, secondUser: sam } = await createMatchedPair(server);
+    runAfterPhotoCopy(() =>
+      server.queryRows(
+        `SELECT pg_terminate_backend(pid, 1000) FROM pg_stat_activity
+         WHERE datname = current_database() AND state = 'idle in transaction'`,
+      ),
+    );
+
+    await maya.sendRequest('POST', '/reports', { targetId: sam.id, reason: 'scam' });
+
+    expect(await countFilesAfterCleanup()).toBe(4);
   });
 });
 

@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { addMinutes, subHours } from 'date-fns';
 
 import type { ServiceContext } from './context';
 import { processDueItems } from './due-items';
@@ -7,6 +7,15 @@ import { claimFileDeletion, listDueFileDeletions, scheduleFileDeletions } from '
 import { deletePhotoRows, listOwnedPhotoIds, lockPhotosUnusedBefore } from '../repositories/photos';
 
 const UNUSED_PHOTO_RETENTION_HOURS = 24;
+const WRITE_TIMEOUT_MINUTES = 10;
+
+/**
+ * Call it before writing the files of `photoIds`, and cancel the deletions in the transaction that records them.
+ * The files of a process that is killed in between then do not stay.
+ */
+export function scheduleOrphanDeletions({ pool, clock }: ServiceContext, photoIds: string[]): Promise<void> {
+  return scheduleFileDeletions(pool, photoIds, addMinutes(clock.now(), WRITE_TIMEOUT_MINUTES));
+}
 
 /** Runs the file deletions that are scheduled for `photoIds`. One that fails is logged, and stays scheduled. */
 export function deletePhotoFiles(context: ServiceContext, photoIds: string[]): Promise<void> {

@@ -1,22 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Photo, PhotoSize } from '@charmade/contract/photos';
-import { addMinutes } from 'date-fns';
 import fastq from 'fastq';
 
 import type { ServiceContext } from './context';
-import { deletePhotoFiles, deletePhotos } from './photo-cleanup';
+import { deletePhotoFiles, deletePhotos, scheduleOrphanDeletions } from './photo-cleanup';
 import { lockActiveUser } from './user-lock';
 import { ApiError } from '../lib/api-error';
 import { convertPhoto } from '../lib/photo-conversion';
 import { readPhotoToken, toPhoto } from '../lib/photo-urls';
 import { type Queryable, runInTransaction } from '../repositories/database';
-import { claimFileDeletion, scheduleFileDeletions } from '../repositories/photo-file-deletions';
+import { claimFileDeletion } from '../repositories/photo-file-deletions';
 import { findVisiblePhoto, insertUnusedPhoto, lockSurplusPhotos, markPhotosUsed } from '../repositories/photos';
 
 // A further upload replaces the oldest unused one, which bounds storage without ever locking a user out.
 const MAX_UNUSED_PHOTO_COUNT = 30;
-const WRITE_TIMEOUT_MINUTES = 10;
 // Each conversion occupies one of libuv's four threads, which token checks and file reads need too.
 const MAX_CONCURRENT_CONVERSIONS = 2;
 
@@ -55,8 +53,7 @@ function recordUpload(context: ServiceContext, ownerId: string, photoId: string)
 export async function uploadPhoto(context: ServiceContext, ownerId: string, bytes: Buffer): Promise<Photo> {
   const jpegs = await conversionQueue.push(bytes);
   const photoId = randomUUID();
-  // The commit of `recordUpload` cancels this deletion, so the files of a process that is killed earlier do not stay.
-  await scheduleFileDeletions(context.pool, [photoId], addMinutes(context.clock.now(), WRITE_TIMEOUT_MINUTES));
+  await scheduleOrphanDeletions(context, [photoId]);
   try {
     await writePhotoFiles(context, photoId, jpegs);
     await recordUpload(context, ownerId, photoId);

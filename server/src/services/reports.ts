@@ -5,10 +5,12 @@ import { subHours } from 'date-fns';
 
 import type { ServiceContext } from './context';
 import { collectEvidence, copyEvidencePhotos } from './evidence';
+import { scheduleOrphanDeletions } from './photo-cleanup';
 import { ApiError } from '../lib/api-error';
 import { planPhotoCopies } from '../lib/evidence';
 import { runInTransaction } from '../repositories/database';
-import { countReportsSince, insertReport } from '../repositories/reports';
+import { cancelFileDeletions } from '../repositories/photo-file-deletions';
+import { countOtherReportsSince, insertReport } from '../repositories/reports';
 import { lockUsers } from '../repositories/users';
 
 const MAX_REPORTS_PER_DAY = 20;
@@ -18,26 +20,23 @@ export async function createReport(context: ServiceContext, reporterId: string, 
   const { id = randomUUID(), targetId, reason, text } = request;
   if (targetId === reporterId) throw new ApiError(400, 'invalid_input', "You can't report yourself.");
   const now = context.clock.now();
+  const sourceEvidence = await collectEvidence(context.pool, reporterId, request);
+  const { evidence, photoCopies } = planPhotoCopies(sourceEvidence, randomUUID);
+  const photoIds = photoCopies.map(({ copyId }) => copyId);
+  const report = { id, reporterId, targetId, reason, text: text || null, evidence, photoIds };
+  await scheduleOrphanDeletions(context, photoIds);
 
-  await runInTransaction(context.pool, async (db) => {
+  // A refusal commits too, so that it leaves no scheduled deletion.
+  const isWithinLimit = await runInTransaction(context.pool, async (db) => {
     await lockUsers(db, [reporterId, targetId]);
-    const { evidence, photoCopies } = planPhotoCopies(await collectEvidence(db, reporterId, request), randomUUID);
-    const photoIds = photoCopies.map(({ copyId }) => copyId);
-    const isNew = await insertReport(
-      db,
-      { id, reporterId, targetId, reason, text: text || null, evidence, photoIds },
-      now,
-    );
-    if (!isNew) return;
-
-    // Counted after the insert, so that repeating the last allowed report still succeeds.
-    if ((await countReportsSince(db, reporterId, subHours(now, 24))) > MAX_REPORTS_PER_DAY) {
-      throw new ApiError(
-        429,
-        'rate_limited',
-        `You can send ${MAX_REPORTS_PER_DAY} reports a day. You can still block anyone.`,
-      );
-    }
-    db.afterCommit(() => copyEvidencePhotos(context, photoCopies));
+    await cancelFileDeletions(db, photoIds);
+    if ((await countOtherReportsSince(db, report, subHours(now, 24))) >= MAX_REPORTS_PER_DAY) return false;
+    // Copied before the commit, so that a killed process leaves no report without its photos.
+    if (await insertReport(db, report, now)) await copyEvidencePhotos(context, photoCopies);
+    return true;
   });
+  if (!isWithinLimit) {
+    const message = `You can send ${MAX_REPORTS_PER_DAY} reports a day. You can still block anyone.`;
+    throw new ApiError(429, 'rate_limited', message);
+  }
 }
