@@ -34,11 +34,15 @@ export function createBlockedAccountError(status: BlockedStatus): ApiError {
   return new ApiError(403, 'account_blocked', BLOCKED_MESSAGES[status], status);
 }
 
-export function assertAccess(account: AccountAccess | null, level: AccessLevel): void {
+export function assertActive(account: { status: AccountStatus } | null): asserts account {
   if (!account || account.status === 'deleted') throw createUnauthorizedError();
-  if (level === 'signed_in') return;
-
   if (account.status !== 'active') throw createBlockedAccountError(account.status);
+}
+
+export function assertAccess(account: AccountAccess | null, level: AccessLevel): void {
+  if (level === 'signed_in' && account && account.status !== 'deleted') return;
+
+  assertActive(account);
   if (level === 'active') return;
 
   if (!account.hasDateOfBirth) throw new ApiError(403, 'date_of_birth_required', 'Tell us your date of birth first.');

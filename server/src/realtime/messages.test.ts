@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { waitForLockWaiters } from '../../../test/locks';
+import { raceWithLock } from '../../../test/locks';
 import { createMatchedPair } from '../../../test/matches';
 import { listAllMessages, pauseTestConversation, sendTestMessage } from '../../../test/messages';
 import { startPeerServer } from '../../../test/peer-server';
@@ -10,8 +10,7 @@ import { fetchPhotoStatus, uploadTestPhoto } from '../../../test/photos';
 import { setUpTestServer } from '../../../test/server-suite';
 import { connectTestSocket } from '../../../test/sockets';
 import { createTestUser } from '../../../test/users';
-import { executeStatement, runInTransaction, type Transaction } from '../repositories/database';
-import { lockUsers } from '../repositories/users';
+import { executeStatement } from '../repositories/database';
 
 const server = await setUpTestServer();
 
@@ -20,22 +19,6 @@ async function connectPair() {
   const [senderSocket, recipientSocket] = await Promise.all([sender.connectSocket(), recipient.connectSocket()]);
   const message = { id: randomUUID(), conversationId, kind: 'text', body: 'Hi' };
   return { sender, recipient, senderSocket, recipientSocket, conversationId, message };
-}
-
-/** Starts `commands` while `userId` is locked, and commits `change` once all of them wait for a lock. */
-async function raceWithLock<Result>(
-  userId: string,
-  commands: (() => Promise<Result>)[],
-  change?: (db: Transaction) => Promise<unknown>,
-): Promise<Result[]> {
-  const results = await runInTransaction(server.context.pool, async (db) => {
-    await lockUsers(db, [userId]);
-    const pendingResults = commands.map((runCommand) => runCommand());
-    await waitForLockWaiters(server, commands.length);
-    await change?.(db);
-    return pendingResults;
-  });
-  return Promise.all(results);
 }
 
 describe('a text message', () => {
@@ -118,6 +101,7 @@ describe('a text message', () => {
     const { recipient, senderSocket, message } = await connectPair();
 
     const acknowledgements = await raceWithLock(
+      server,
       recipient.id,
       [() => senderSocket.sendEvent('message:send', message)],
       (db) => executeStatement(db, 'UPDATE matches SET ended_at = $1', [server.clock.now()]),
@@ -130,7 +114,7 @@ describe('a text message', () => {
   it("loses to its sender's suspension that holds the locks first", async () => {
     const { sender, senderSocket, message } = await connectPair();
 
-    await raceWithLock(sender.id, [() => senderSocket.sendEvent('message:send', message)], (db) =>
+    await raceWithLock(server, sender.id, [() => senderSocket.sendEvent('message:send', message)], (db) =>
       executeStatement(db, "UPDATE users SET status = 'suspended' WHERE id = $1", [sender.id]),
     );
 
@@ -165,6 +149,7 @@ describe('a repeated id', () => {
     const sockets = [senderSocket, await sender.connectSocket()];
 
     const acknowledgements = await raceWithLock(
+      server,
       sender.id,
       sockets.map((socket) => () => socket.sendEvent('message:send', message)),
     );

@@ -6,14 +6,14 @@ interface BlockRow {
   blockedAt: Date;
 }
 
-/** Returns false when no user has `blockedId`. Repeating a block keeps its time. */
+/** Returns false when no user has `blockedId`, or the blocker is deleted. Repeating a block keeps its time. */
 export async function upsertBlock(db: Queryable, blockerId: string, blockedId: string, now: Date): Promise<boolean> {
   const rowCount = await executeStatement(
     db,
     `INSERT INTO blocks (blocker_id, blocked_id, created_at, blocked_name)
      SELECT $1::uuid, id, $3, (SELECT display_name FROM list_visible_users($1) JOIN profiles ON user_id = id WHERE id = $2)
      FROM users
-     WHERE id = $2
+     WHERE id = $2 AND EXISTS (SELECT FROM users WHERE id = $1 AND status <> 'deleted')
      ON CONFLICT (blocker_id, blocked_id) DO UPDATE SET created_at = blocks.created_at`,
     [blockerId, blockedId, now],
   );

@@ -10,15 +10,18 @@ export function findNotificationSettings(db: Queryable, userId: string): Promise
   );
 }
 
+/** Waits for a concurrent deletion of the user. Stores nothing and returns false when the user is deleted. */
 export async function upsertNotificationSettings(
   db: Queryable,
   userId: string,
   settings: NotificationSettings,
-): Promise<void> {
-  await executeStatement(
+): Promise<boolean> {
+  const rowCount = await executeStatement(
     db,
-    `INSERT INTO notification_settings (user_id, matches, messages, invites, rush) VALUES ($1, $2, $3, $4, $5)
+    `INSERT INTO notification_settings (user_id, matches, messages, invites, rush)
+     SELECT id, $2, $3, $4, $5 FROM users WHERE id = $1 AND status <> 'deleted' FOR SHARE
      ON CONFLICT (user_id) DO UPDATE SET matches = $2, messages = $3, invites = $4, rush = $5`,
     [userId, settings.matches, settings.messages, settings.invites, settings.rush],
   );
+  return rowCount > 0;
 }

@@ -2,6 +2,7 @@ import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { createTestStore } from '../../../dev/test-store';
+import { raceWithErasure } from '../../../test/locks';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestUser } from '../../../test/users';
 
@@ -135,4 +136,12 @@ it.each([
   await server.advanceClock(elapsedSeconds);
 
   expect(await getGoldUntil(user)).toBe(expectedGoldUntil);
+});
+
+it("stores no purchase that races the account's deletion", async () => {
+  const user = await createTestUser(server);
+
+  await raceWithErasure(server, user.id, () => sendReceipt(user, { store: 'google_play' }));
+
+  expect(await server.queryRows('SELECT FROM purchases')).toEqual([]);
 });

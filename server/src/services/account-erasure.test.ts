@@ -7,6 +7,7 @@ import { sendTestLike } from '../../../test/discovery';
 import { createTestGame } from '../../../test/games';
 import { sendAcceptedInvite } from '../../../test/hellos';
 import { sendRequest } from '../../../test/http';
+import { raceWithErasure } from '../../../test/locks';
 import { createMatchedPair } from '../../../test/matches';
 import { listAllMessages, sendTestMessage } from '../../../test/messages';
 import { uploadTestPhoto } from '../../../test/photos';
@@ -14,7 +15,7 @@ import { createTestReport } from '../../../test/reports';
 import { createTestRushSession, sendCheckIn } from '../../../test/rush';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestSession, signInByEmail } from '../../../test/sessions';
-import { createTestUser } from '../../../test/users';
+import { createTestUser, type TestUser } from '../../../test/users';
 
 const MARKERS = {
   email: 'marker.address@example.com',
@@ -23,10 +24,12 @@ const MARKERS = {
   dateOfBirth: '1987-11-23',
   timeZone: 'Pacific/Chatham',
 };
+const NOTIFICATION_SETTINGS = { matches: true, messages: true, invites: true, rush: false };
 
 // These rows also belong to another member or to moderators. They keep the deleted user's id and no marker.
 const SHARED_TABLES = [
   'conversation_members',
+  'deleted_addresses',
   'denylist_entries',
   'games',
   'hellos',
@@ -51,12 +54,7 @@ async function createMarkedUser() {
   ];
   await signInByEmail(server, user.email);
   await sendCheckIn(user, await createTestRushSession(server));
-  await user.sendRequest('PUT', '/me/notification-settings', {
-    matches: true,
-    messages: true,
-    invites: true,
-    rush: false,
-  });
+  await user.sendRequest('PUT', '/me/notification-settings', NOTIFICATION_SETTINGS);
   await server.queryRows(
     `INSERT INTO purchases (user_id, product, provider_ref, state, granted_seconds, created_at)
      VALUES ($1, 'gold', 'store-transaction', 'paid', 60, $2)`,
@@ -170,4 +168,18 @@ describe('DELETE /me', () => {
 
     expect((await sendRequest(server, 'POST', '/auth/refresh', { body: { refreshToken } })).status).toBe(401);
   });
+});
+
+it.each<[string, (user: TestUser, otherUser: TestUser) => Promise<unknown>]>([
+  [
+    'a change of notification settings',
+    (user) => user.sendRequest('PUT', '/me/notification-settings', NOTIFICATION_SETTINGS),
+  ],
+  ['a block by the user', (user, otherUser) => user.sendRequest('PUT', `/blocks/${otherUser.id}`)],
+])('%s that races the deletion stores nothing', async (_description, sendWrite) => {
+  const [user, otherUser] = [await createTestUser(server), await createTestUser(server)];
+
+  await raceWithErasure(server, user.id, () => sendWrite(user, otherUser));
+
+  expect(await listPersonalTables(user.id)).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import type { AppNotification, NotificationSettings } from '@charmade/contract/notifications';
 
 import type { ServiceContext } from './context';
+import { createUnauthorizedError } from '../lib/access';
 import { findNotificationSettings, upsertNotificationSettings } from '../repositories/notifications';
 
 const DEFAULT_SETTINGS: NotificationSettings = { matches: true, messages: true, invites: true, rush: true };
@@ -19,6 +20,7 @@ export async function saveNotificationSettings(
   userId: string,
   settings: NotificationSettings,
 ): Promise<NotificationSettings> {
-  await upsertNotificationSettings(context.pool, userId, settings);
+  const isSaved = await upsertNotificationSettings(context.pool, userId, settings);
+  if (!isSaved) throw createUnauthorizedError();
   return settings;
 }

@@ -1,6 +1,7 @@
 import { goldProductIdSchema, type PurchaseResult, type Receipt } from '@charmade/contract/purchases';
 
 import type { ServiceContext } from './context';
+import { lockActiveUser } from './user-lock';
 import { verifyAppStoreReceipt } from '../adapters/app-store-receipts';
 import { verifyGooglePlayReceipt } from '../adapters/google-play-receipts';
 import type { VerifiedReceipt } from '../adapters/verified-receipt';
@@ -8,7 +9,6 @@ import { ApiError } from '../lib/api-error';
 import { applyReceiptState, formatGoldUntil } from '../lib/gold';
 import { runInTransaction } from '../repositories/database';
 import { getGoldGrant, saveGoldGrant } from '../repositories/purchases';
-import { lockUsers } from '../repositories/users';
 
 async function verifyReceipt({ config, logger }: ServiceContext, receipt: Receipt): Promise<VerifiedReceipt> {
   try {
@@ -38,7 +38,7 @@ export async function redeemReceipt(
   const now = context.clock.now();
   const providerRef = `${receipt.store}:${verified.transactionId}`;
   const { state, goldUntil } = await runInTransaction(context.pool, async (db) => {
-    await lockUsers(db, [userId]);
+    await lockActiveUser(db, userId);
     const grant = applyReceiptState(await getGoldGrant(db, userId, providerRef), productId, verified.state, now);
     await saveGoldGrant(db, { userId, providerRef, productId }, grant, now);
     return grant;

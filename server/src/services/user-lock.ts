@@ -1,9 +1,8 @@
-import { assertAccess } from '../lib/access';
+import { assertActive } from '../lib/access';
 import type { Transaction } from '../repositories/database';
-import { findAccountAccess, lockUsers } from '../repositories/users';
+import { lockUser } from '../repositories/users';
 
 /** Locks the user and checks the account again, so that a request which races a deletion stores nothing. */
 export async function lockActiveUser(db: Transaction, userId: string): Promise<void> {
-  await lockUsers(db, [userId]);
-  assertAccess(await findAccountAccess(db, userId), 'active');
+  assertActive(await lockUser(db, userId));
 }
