@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 
+import { clearPhonePhotoCache } from '@/adapters/phone-photo-cache';
 import { phoneSecureStorage } from '@/adapters/phone-secure-storage';
 import { phoneVideo } from '@/adapters/phone-video';
 import { createServerTransport } from '@/adapters/server-transport';
@@ -16,6 +17,7 @@ registerApp({
   transport: createServerTransport(apiUrl, appConfig.expo.version),
   secureStorage: phoneSecureStorage,
   cacheStorage: AsyncStorage,
+  clearPhotoCache: clearPhonePhotoCache,
   openSettings: () => Linking.openSettings(),
   video: phoneVideo,
   billing: null,

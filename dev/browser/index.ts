@@ -18,6 +18,8 @@ registerApp({
   transport: createServerTransport(apiUrl, appConfig.expo.version),
   secureStorage: createTabStorage('secure.'),
   cacheStorage: createTabStorage('cache.'),
+  // A page cannot clear the browser's HTTP cache.
+  clearPhotoCache: async () => {},
   openSettings: async () => showToast("Allow the camera and microphone in your browser's site settings."),
   video: browserVideo,
   billing: createFakeBilling(apiUrl),

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import { Linking } from 'react-native';
 
+import { clearPhonePhotoCache } from '@/adapters/phone-photo-cache';
 import { phoneSecureStorage } from '@/adapters/phone-secure-storage';
 import { createServerTransport } from '@/adapters/server-transport';
 import type { VideoPlatform } from '@/adapters/video-room';
@@ -26,6 +27,7 @@ registerApp({
   transport: redirectPhotoUrls(createServerTransport(apiUrl, appConfig.expo.version), apiUrl),
   secureStorage: phoneSecureStorage,
   cacheStorage: AsyncStorage,
+  clearPhotoCache: clearPhonePhotoCache,
   openSettings: () => Linking.openSettings(),
   video: isRunningInExpoGo() ? fakeVideo : loadPhoneVideo(),
   billing: createFakeBilling(apiUrl),

@@ -10,6 +10,8 @@ export interface AppDependencies {
   transport: ServerTransport;
   secureStorage: KeyValueStorage;
   cacheStorage: CacheStorage;
+  /** Erases the photos that were viewed or picked on this phone. */
+  clearPhotoCache(): Promise<void>;
   openSettings(): Promise<void>;
   video: VideoPlatform;
   /** Null in a build without a store's billing. */

@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 import type { FastifyRequest } from 'fastify';
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import type { AppDependencies } from '@/adapters/app-dependencies';
 import { createServerTransport } from '@/adapters/server-transport';
@@ -55,6 +55,7 @@ async function startApp(secureStorage = new MemoryStorage()) {
     transport: createServerTransport(server.url, '1.0.0'),
     secureStorage,
     cacheStorage,
+    clearPhotoCache: vi.fn(async () => {}),
   } as Partial<AppDependencies> as AppDependencies);
   onTestFinished(() => services.socket.disconnect());
   await services.restoreSession();
@@ -150,6 +151,25 @@ it('learns of a ban when the server closes the socket', async () => {
   await setAccountStatus(server, userId, 'banned');
 
   await expect.poll(() => useSessionStore.getState().blockedStatus).toBe('banned');
+});
+
+describe('the end of a session', () => {
+  it('clears the photo cache', async () => {
+    const app = await startSignedInApp();
+
+    await app.endSession();
+
+    expect(app.clearPhotoCache).toHaveBeenCalledOnce();
+  });
+
+  it('succeeds when the photo cache cannot be cleared', async () => {
+    const app = await startSignedInApp();
+    vi.mocked(app.clearPhotoCache).mockRejectedValue(new Error('The directory is locked'));
+
+    await app.endSession();
+
+    expect(app.tokenStore.getTokens()).toBeNull();
+  });
 });
 
 describe('after another member has signed in on the same phone', () => {

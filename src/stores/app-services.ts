@@ -24,7 +24,7 @@ export interface AppServices extends AppDependencies {
 }
 
 export function createAppServices(dependencies: AppDependencies): AppServices {
-  const { transport, secureStorage, cacheStorage } = dependencies;
+  const { transport, secureStorage, cacheStorage, clearPhotoCache } = dependencies;
   const queryClient = createQueryClient();
   const tokenStore = createTokenStore(secureStorage);
   const api = createApiClient({
@@ -69,7 +69,8 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
   async function endSession(): Promise<void> {
     socket.disconnect();
     useSessionStore.setState({ status: 'signed_out', blockedStatus: null });
-    await Promise.all([tokenStore.clearTokens(), clearCaches()]);
+    // A photo file that cannot be deleted must not fail the sign-out.
+    await Promise.all([tokenStore.clearTokens(), clearCaches(), clearPhotoCache().catch(() => {})]);
   }
 
   return { ...dependencies, api, socket, queryClient, tokenStore, restoreSession, startSession, endSession };

@@ -60,6 +60,7 @@ export function renderApp(url: string, options: RenderOptions = {}): AppServices
     transport,
     secureStorage,
     cacheStorage: new MemoryStorage(),
+    clearPhotoCache: async () => {},
     openSettings: async () => {},
     video: fakeVideo,
     billing: null,
