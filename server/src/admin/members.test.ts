@@ -1,5 +1,7 @@
+import { secondsInDay } from 'date-fns/constants';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { setAccountStatus } from '../../../test/account-status';
 import { createMatchedPair } from '../../../test/matches';
 import { sendTestMessage } from '../../../test/messages';
 import { countStoredPhotos, uploadTestPhoto } from '../../../test/photos';
@@ -110,6 +112,116 @@ describe('the address of an account deleted under an open report', () => {
     await submitAction(sam.email, action);
 
     expect(await getStatusAfterSignIn(server, sam.email)).toBe(expectedStatus);
+  });
+});
+
+describe('an account that was deleted before any report', () => {
+  async function createDeletedUser() {
+    const { firstUser: partner, secondUser: user } = await createMatchedPair(server);
+    await user.sendRequest('DELETE', '/me');
+    return {
+      ...user,
+      sendReport: () => createTestReport(partner, user),
+      applyAction: (action: string) => moderator.submitForm(`/members/${user.id}/actions`, { action }),
+    };
+  }
+
+  describe.each([
+    ['suspend', 'suspended'],
+    ['ban', 'banned'],
+  ])('after a report and %s', (action, expectedStatus) => {
+    it.each([
+      ['no account since', async () => {}],
+      ['a new account', (email: string) => signInByEmail(server, email)],
+      [
+        'a second new account',
+        async (email: string) => {
+          await (await signInByEmail(server, email)).sendRequest('DELETE', '/me');
+          await signInByEmail(server, email);
+        },
+      ],
+    ])(`leaves its address ${expectedStatus}, with %s`, async (_description, reuseAddress) => {
+      const user = await createDeletedUser();
+      await reuseAddress(user.email);
+      await user.sendReport();
+
+      await user.applyAction(action);
+
+      expect(await getStatusAfterSignIn(server, user.email)).toBe(expectedStatus);
+    });
+  });
+
+  it('leaves a new account active until a moderator decides', async () => {
+    const user = await createDeletedUser();
+
+    await user.sendReport();
+
+    expect(await getStatusAfterSignIn(server, user.email)).toBe('active');
+  });
+
+  it("is not mentioned on the new account's page", async () => {
+    const user = await createDeletedUser();
+    const { body: account } = await (await signInByEmail(server, user.email)).sendRequest('GET', '/me');
+
+    const { html } = await moderator.getPage(`/members/${account.id}`);
+
+    expect(html).toContain(user.email);
+    expect(html).not.toMatch(new RegExp(`denylist|${user.id}`));
+  });
+
+  it('cannot be banned without a report', async () => {
+    const user = await createDeletedUser();
+
+    expect((await user.applyAction('ban')).status).toBe(409);
+  });
+
+  it('reactivates the new account when its address is cleared', async () => {
+    const user = await createDeletedUser();
+    await signInByEmail(server, user.email);
+    await user.sendReport();
+    await user.applyAction('ban');
+
+    await user.applyAction('release_address');
+
+    expect(await getStatusAfterSignIn(server, user.email)).toBe('active');
+  });
+
+  it.each([false, true])("does not reduce the new account's ban to a suspension (deleted: %s)", async (isDeleted) => {
+    const user = await createDeletedUser();
+    const successor = await signInByEmail(server, user.email);
+    await setAccountStatus(server, (await successor.sendRequest('GET', '/me')).body.id, 'banned');
+    if (isDeleted) await successor.sendRequest('DELETE', '/me');
+    await user.sendReport();
+
+    await user.applyAction('suspend');
+
+    expect(await getStatusAfterSignIn(server, user.email)).toBe('banned');
+  });
+
+  it('bans an address that the age gate has locked since, once that lock expires', async () => {
+    const user = await createDeletedUser();
+    const successor = await signInByEmail(server, user.email);
+    await successor.sendRequest('PUT', '/me/date-of-birth', { dateOfBirth: '2008-06-17', timeZone: 'UTC' });
+    await user.sendReport();
+
+    await user.applyAction('ban');
+
+    server.clock.setTime('2026-06-18T00:00:00Z');
+    expect(await getStatusAfterSignIn(server, user.email)).toBe('banned');
+  });
+
+  it.each([
+    { elapsedDays: 89, isReported: false, expectedCount: 1 },
+    { elapsedDays: 90, isReported: false, expectedCount: 0 },
+    { elapsedDays: 90, isReported: true, expectedCount: 1 },
+  ])('has $expectedCount address hash after $elapsedDays days (open report: $isReported)', async (testCase) => {
+    const user = await createDeletedUser();
+    if (testCase.isReported) await user.sendReport();
+    server.clock.advanceSeconds(testCase.elapsedDays * secondsInDay);
+
+    await server.runCleanupJobs();
+
+    expect(await server.queryRows('SELECT FROM deleted_addresses')).toHaveLength(testCase.expectedCount);
   });
 });
 

@@ -1,7 +1,7 @@
 import type { Job } from './scheduler';
 import { eraseExpiredAgeLocks } from '../services/age-lock-expiry';
 import { deleteOldConversations } from '../services/conversation-cleanup';
-import { deleteOldEvidence } from '../services/evidence-cleanup';
+import { deleteOldAddressHashes, deleteOldEvidence } from '../services/evidence-cleanup';
 import { deleteOldGames, deleteOldRushSessions } from '../services/game-cleanup';
 import { deleteOldHellosAndInvites } from '../services/hello-cleanup';
 import { deleteOrphanedPhotoFiles, deleteUnusedPhotos } from '../services/photo-cleanup';
@@ -11,6 +11,7 @@ const CLEANUP_INTERVAL_MS = 5 * 60 * 1000;
 
 export const cleanupJobs: Job[] = [
   deleteExpiredCredentials,
+  deleteOldAddressHashes,
   deleteOldConversations,
   deleteOldEvidence,
   deleteOldGames,

@@ -11,22 +11,28 @@ interface DenylistEntry {
   expiresAt: Date | null;
 }
 
-export async function insertDenylistEntry(db: Queryable, valueHash: Buffer, entry: DenylistEntry): Promise<void> {
+export async function insertDenylistEntry(
+  db: Queryable,
+  valueHash: Buffer,
+  entry: DenylistEntry,
+  successorId: string | null = null,
+): Promise<void> {
   await executeStatement(
     db,
-    'INSERT INTO denylist_entries (value_hash, user_id, reason, status, expires_at) VALUES ($1, $2, $3, $4, $5)',
-    [valueHash, entry.userId, entry.reason, entry.status, entry.expiresAt],
+    `INSERT INTO denylist_entries (value_hash, user_id, reason, status, expires_at, successor_id)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [valueHash, entry.userId, entry.reason, entry.status, entry.expiresAt, successorId],
   );
 }
 
-/** Returns the unexpired entry for `valueHash` that lasts longest. */
+/** Returns the unexpired entry for `valueHash` that lasts longest, and of those a ban. */
 export function findDenylistEntry(db: Queryable, valueHash: Buffer, now: Date): Promise<DenylistEntry | null> {
   return queryOptionalRow<DenylistEntry>(
     db,
     `SELECT user_id AS "userId", reason, status, expires_at AS "expiresAt"
      FROM denylist_entries
      WHERE value_hash = $1 AND (expires_at IS NULL OR expires_at > $2)
-     ORDER BY expires_at DESC NULLS FIRST
+     ORDER BY expires_at DESC NULLS FIRST, status <> 'banned'
      LIMIT 1`,
     [valueHash, now],
   );

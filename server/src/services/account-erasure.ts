@@ -5,6 +5,7 @@ import { endSharedActivity } from './shared-activity';
 import { ApiError } from '../lib/api-error';
 import { anonymizeUser, deletePersonalRows, lockErasures } from '../repositories/account-erasure';
 import { runInTransaction, type Transaction } from '../repositories/database';
+import { insertDeletedAddress } from '../repositories/deleted-addresses';
 import {
   deleteDenylistEntries,
   findPredecessorId,
@@ -31,13 +32,11 @@ export async function eraseAccount(context: ServiceContext, db: Transaction, use
 }
 
 /** Denylists the address of a blocked or reported account, so deleting it escapes no moderator's decision. */
-async function denylistAddress(context: ServiceContext, db: Transaction, user: UserRow): Promise<void> {
-  const { id: userId, email, status } = user;
-  if (!email || status === 'deleted') return;
+async function denylistAddress(db: Transaction, { id: userId, status }: UserRow, emailHash: Buffer): Promise<void> {
+  if (status === 'deleted') return;
   const reasons = await listDenylistReasons(db, userId);
   if (reasons.length > 0) return;
 
-  const emailHash = hashEmail(context, email);
   if (status !== 'active') {
     await insertDenylistEntry(db, emailHash, { userId, reason: 'moderation', status, expiresAt: null });
   } else if (await hasOpenReport(db, userId)) {
@@ -48,7 +47,11 @@ async function denylistAddress(context: ServiceContext, db: Transaction, user: U
 export async function deleteOwnAccount(context: ServiceContext, userId: string): Promise<void> {
   await runInTransaction(context.pool, async (db) => {
     const user = await lockUser(db, userId);
-    if (user && !user.ageLockExpiresAt) await denylistAddress(context, db, user);
+    if (user?.email && !user.ageLockExpiresAt) {
+      const emailHash = hashEmail(context, user.email);
+      await insertDeletedAddress(db, userId, emailHash, context.clock.now());
+      await denylistAddress(db, user, emailHash);
+    }
     await eraseAccount(context, db, userId);
   });
 }

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 
 import type { ServiceContext } from './context';
+import { deleteAddressHashesUntil } from '../repositories/deleted-addresses';
 import { clearEvidence, listExpiredEvidence } from '../repositories/evidence';
 
 const EVIDENCE_RETENTION_DAYS = 90;
@@ -14,4 +15,8 @@ export async function deleteOldEvidence({ pool, clock, photoStore }: ServiceCont
     await Promise.all(photoIds.map((photoId) => photoStore.deletePhoto(photoId)));
     await clearEvidence(pool, reportId);
   }
+}
+
+export function deleteOldAddressHashes({ pool, clock }: ServiceContext): Promise<void> {
+  return deleteAddressHashesUntil(pool, subDays(clock.now(), EVIDENCE_RETENTION_DAYS));
 }

@@ -3,6 +3,7 @@ import type { PhotoSize } from '@charmade/contract/photos';
 import { eraseMistakenLock } from './account-erasure';
 import { changeAccountStatus, removeFromDenylist } from './account-status';
 import type { ServiceContext } from './context';
+import { denylistDeletedAddress } from './denylist';
 import { deletePhotos } from './photo-cleanup';
 import { logStaffAction } from './staff-actions';
 import { createUserNotFoundError } from '../lib/access';
@@ -10,6 +11,7 @@ import { ApiError } from '../lib/api-error';
 import { type AccountAction, listAccountActions, SANCTION_STATUSES } from '../lib/moderation';
 import type { Staff } from '../lib/staff';
 import { type Queryable, runInTransaction } from '../repositories/database';
+import { hasReportedDeletedAddress } from '../repositories/deleted-addresses';
 import { listDenylistReasons, findPredecessorId } from '../repositories/denylist';
 import { findModeratedUser, type ModeratedUserRow } from '../repositories/evidence';
 import { isPhotoOpenToModerators } from '../repositories/evidence';
@@ -36,10 +38,11 @@ async function getModeratedUser(db: Queryable, userId: string): Promise<Moderate
   const denylistReasons = await listDenylistReasons(db, userId);
   const isDenylisted = denylistReasons.length > 0;
   const isLockedByAgeGate = denylistReasons.includes('age_gate');
+  const canDenylistAddress = user.status === 'deleted' && (await hasReportedDeletedAddress(db, userId));
   return {
     ...user,
     isDenylisted,
-    availableActions: listAccountActions(user.status, { isDenylisted, isLockedByAgeGate }),
+    availableActions: listAccountActions(user.status, { isDenylisted, isLockedByAgeGate, canDenylistAddress }),
   };
 }
 
@@ -61,7 +64,7 @@ export async function applyAccountAction(
 ): Promise<void> {
   await runInTransaction(context.pool, async (db) => {
     await lockUsers(db, [userId]);
-    const { availableActions } = await getModeratedUser(db, userId);
+    const { status, isDenylisted, availableActions } = await getModeratedUser(db, userId);
     if (!availableActions.includes(action)) {
       throw new ApiError(
         409,
@@ -74,6 +77,7 @@ export async function applyAccountAction(
     else if (action === 'release_address') await removeFromDenylist(context, db, userId, ['moderation', 'open_report']);
     else if (action === 'reinstate') await changeAccountStatus(context, db, userId, 'active');
     else {
+      if (status === 'deleted' && !isDenylisted) await denylistDeletedAddress(db, userId, SANCTION_STATUSES[action]);
       await changeAccountStatus(context, db, userId, SANCTION_STATUSES[action]);
       await markReportsActioned(db, userId, lastSeenSequenceNumber, context.clock.now());
     }
