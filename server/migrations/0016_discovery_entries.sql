@@ -11,10 +11,10 @@ CREATE TABLE discovery_entries (
 INSERT INTO discovery_entries
 SELECT user_id, city_id, sequence_number, date_of_birth, gender FROM profiles WHERE NOT is_paused;
 
--- With user_id included, the vacuumed part of the table is not read at all.
+-- With user_id included, the vacuumed part of the table is not read at all. This index replaces
+-- profiles_discovery, which release 1.0.0 needs during a rolling restart and a later migration can drop.
 CREATE INDEX discovery_entries_city_id ON discovery_entries (city_id, sequence_number DESC, date_of_birth, gender)
   INCLUDE (user_id);
-DROP INDEX profiles_discovery;
 
 CREATE FUNCTION replace_discovery_entry() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
