@@ -12,7 +12,7 @@ export function isAvailableForHello(db: Queryable, senderId: string, recipientId
      WHERE sender.user_id = $1 AND $1 <> $2
        AND fits_preferences(sender_preferences, recipient, $3)
        AND fits_preferences(recipient_preferences, sender, $3)
-       AND recipient.is_open_to_hellos AND NOT recipient.is_paused
+       AND recipient.is_open_to_hellos AND NOT recipient.is_paused AND NOT sender.is_paused
        AND EXISTS (SELECT FROM list_visible_users($1) WHERE id = $2)
        AND EXISTS (SELECT FROM online_users WHERE user_id = $2)
        AND NOT EXISTS (SELECT FROM active_participants WHERE user_id = $2 AND NOT is_deciding)
@@ -20,4 +20,8 @@ export function isAvailableForHello(db: Queryable, senderId: string, recipientId
                        WHERE user_a = least($1, $2) AND user_b = greatest($1, $2) AND ended_at IS NULL)`,
     [senderId, recipientId, now],
   );
+}
+
+export function isDiscoveryPaused(db: Queryable, userId: string): Promise<boolean> {
+  return queryExists(db, 'SELECT FROM profiles WHERE user_id = $1 AND is_paused', [userId]);
 }

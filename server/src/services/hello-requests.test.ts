@@ -46,6 +46,14 @@ it('does not record a request as a Like', async () => {
   expect(await server.queryRows('SELECT id FROM likes')).toEqual([]);
 });
 
+it('refuses a sender who has paused discovery, whose profile the recipient could not open', async () => {
+  const [sender, recipient] = [await createTestUser(server, { isPaused: true }), await createOnlineUser()];
+
+  const reply = await requestHello(sender, recipient.id);
+
+  expect(reply).toMatchObject({ status: 409, body: { code: 'discovery_paused' } });
+});
+
 describe('one refusal for every cause', () => {
   it.each<[string, TestUserOptions]>([
     ['is not open to Hellos', { isOpenToHellos: false }],

@@ -3,7 +3,7 @@ import { subHours } from 'date-fns';
 import type { ServiceContext } from './context';
 import { ApiError } from '../lib/api-error';
 import type { Queryable } from '../repositories/database';
-import { isAvailableForHello } from '../repositories/hello-availability';
+import { isAvailableForHello, isDiscoveryPaused } from '../repositories/hello-availability';
 import { listHelloRequestsSince } from '../repositories/invites';
 
 const MAX_REQUESTS_PER_DAY = 20;
@@ -21,9 +21,13 @@ async function findRefusal(db: Queryable, senderId: string, recipientId: string,
     const message = `You can ask for ${MAX_REQUESTS_PER_DAY} Hellos a day. Try again tomorrow.`;
     return new ApiError(429, 'hello_limit_reached', message);
   }
+  if (await isAvailableForHello(db, senderId, recipientId, now)) return null;
+  if (await isDiscoveryPaused(db, senderId)) {
+    const message = "You've paused discovery. Turn it back on in Profile to ask for a Hello.";
+    return new ApiError(409, 'discovery_paused', message);
+  }
   // Every cause on the recipient's side gets this one refusal, so it reveals no block and no preference.
-  const isAvailable = await isAvailableForHello(db, senderId, recipientId, now);
-  return isAvailable ? null : new ApiError(409, 'hello_unavailable', "They aren't available for a Hello right now.");
+  return new ApiError(409, 'hello_unavailable', "They aren't available for a Hello right now.");
 }
 
 export async function assertHelloRequestAllowed(
