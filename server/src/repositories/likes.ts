@@ -1,11 +1,14 @@
 import type { LikeKind } from '@charmade/contract/likes';
 
-import { executeStatement, type Queryable, queryOneRow, queryOptionalRow } from './database';
+import { executeStatement, type Queryable, queryOneRow, queryOptionalRow, queryRows } from './database';
 import type { LikeUsage } from '../lib/like-allowance';
+import type { Pair } from '../lib/pairs';
 
 interface PairLikes {
   sentKind: LikeKind | null;
   receivedKind: LikeKind | null;
+  /** True for a received like, unless the pair's private choice is open: a Match could then override or reveal a no. */
+  canMatch: boolean;
 }
 
 /** Returns null unless both users are active, neither hides the other, and `otherUserId` has a profile. */
@@ -13,9 +16,13 @@ export function findPairLikes(db: Queryable, userId: string, otherUserId: string
   return queryOptionalRow<PairLikes>(
     db,
     `SELECT (SELECT kind FROM likes WHERE from_id = $1 AND to_id = $2) AS "sentKind",
-            (SELECT kind FROM likes WHERE from_id = $2 AND to_id = $1) AS "receivedKind"
+            received.kind AS "receivedKind",
+            CASE WHEN received.kind = 'like'
+                 THEN NOT EXISTS (SELECT FROM deciding_pairs WHERE user_a IN ($1, $2) AND user_b IN ($1, $2))
+                 ELSE false END AS "canMatch"
      FROM list_visible_users($1) AS other_user
      JOIN profiles ON profiles.user_id = other_user.id
+     LEFT JOIN likes AS received ON received.from_id = $2 AND received.to_id = $1
      WHERE other_user.id = $2 AND EXISTS (SELECT FROM users WHERE id = $1 AND status = 'active')`,
     [userId, otherUserId],
   );
@@ -44,6 +51,16 @@ export async function withdrawMutualLikes(db: Queryable, userId: string, partner
     "UPDATE likes SET kind = 'pass' WHERE (from_id = $1 AND to_id = ANY($2)) OR (from_id = ANY($2) AND to_id = $1)",
     [userId, partnerIds],
   );
+}
+
+/** Deletes the likes between the two users, and returns their recipients. Passes stay. */
+export async function deletePairLikes(db: Queryable, userIds: Pair<string>): Promise<string[]> {
+  const rows = await queryRows<{ recipientId: string }>(
+    db,
+    `DELETE FROM likes WHERE (from_id, to_id) IN (($1, $2), ($2, $1)) AND kind = 'like' RETURNING to_id AS "recipientId"`,
+    [...userIds],
+  );
+  return rows.map(({ recipientId }) => recipientId);
 }
 
 export async function deletePass(db: Queryable, senderId: string, recipientId: string): Promise<void> {

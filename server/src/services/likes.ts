@@ -52,12 +52,12 @@ export async function sendLike(
     ]);
     if (!pairLikes) throw createProfileNotFoundError();
 
-    const { sentKind, receivedKind } = pairLikes;
+    const { sentKind, receivedKind, canMatch } = pairLikes;
     if (sentKind === 'like' && receivedKind === 'like') return { match: await findPairMatch(db, userIds) };
     if (sentKind === kind) return { match: null };
 
     if (kind === 'like') await consumeLikeAllowance(db, senderId, usage, now);
-    if (kind === 'like' && receivedKind === 'like') return { match: await createMatch(context, db, userIds, 'swipe') };
+    if (kind === 'like' && canMatch) return { match: await createMatch(context, db, userIds, 'swipe') };
 
     await upsertLike(db, senderId, recipientId, kind, now);
     const isSparkAnswered = receivedKind === 'like';

@@ -4,6 +4,7 @@ import { abandonGames } from './game-abandonment';
 import { closeHellos } from './hello-closure';
 import { cancelPendingInvites } from './invite-cancellation';
 import { endMatches } from './matches';
+import { withdrawUndecidedLikes } from './private-choices';
 import type { PairScope } from '../lib/pair-scope';
 import type { Transaction } from '../repositories/database';
 
@@ -14,6 +15,7 @@ export async function endSharedActivity(
   scope: PairScope,
   { keepsMatches }: { keepsMatches: boolean },
 ): Promise<void> {
+  await withdrawUndecidedLikes(context, db, scope);
   await cancelPendingInvites(context, db, scope);
   await abandonGames(context, db, scope);
   await closeHellos(context, db, scope);
