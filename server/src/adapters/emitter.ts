@@ -2,7 +2,6 @@ import { getCompiledSchema } from '@charmade/contract/compiled-schemas';
 import { type ServerEventName, type ServerEventPayload, serverEvents } from '@charmade/contract/events';
 import type { Server } from 'socket.io';
 
-
 /** Sends events to a user's sockets. Each payload passes its schema, which drops undeclared fields. */
 export interface Emitter {
   /** Reaches the user's sockets on every server process. */
@@ -13,6 +12,10 @@ export interface Emitter {
   emitToAll<Name extends ServerEventName>(name: Name, payload: ServerEventPayload<Name>): void;
   /** Closes the user's sockets on every server process. */
   disconnectUser(userId: string): void;
+  /** Closes the session's sockets on every server process. */
+  disconnectSession(sessionId: string): void;
+  /** Lists the sessions of this process's sockets. */
+  listLocalSessionIds(): string[];
 }
 
 interface RoomEvent {
@@ -26,6 +29,10 @@ const RELAY_EVENT_NAME = 'relay';
 
 export function getUserRoom(userId: string): string {
   return `user:${userId}`;
+}
+
+export function getSessionRoom(sessionId: string): string {
+  return `session:${sessionId}`;
 }
 
 function createRoomEvent(rooms: string[], name: ServerEventName, payload: unknown): RoomEvent {
@@ -64,5 +71,9 @@ export function createSocketEmitter(io: Server): Emitter {
     disconnectUser(userId) {
       io.in(getUserRoom(userId)).disconnectSockets(true);
     },
+    disconnectSession(sessionId) {
+      io.in(getSessionRoom(sessionId)).disconnectSockets(true);
+    },
+    listLocalSessionIds: () => [...io.sockets.sockets.values()].flatMap(({ data }) => data.sessionId ?? []),
   };
 }

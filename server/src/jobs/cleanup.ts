@@ -5,7 +5,7 @@ import { deleteOldAddressHashes, deleteOldEvidence } from '../services/evidence-
 import { deleteOldGames, deleteOldRushSessions } from '../services/game-cleanup';
 import { deleteOldHellosAndInvites } from '../services/hello-cleanup';
 import { deleteOrphanedPhotoFiles, deleteUnusedPhotos } from '../services/photo-cleanup';
-import { deleteExpiredCredentials } from '../services/session-cleanup';
+import { deleteExpiredCredentials, disconnectEndedSessions } from '../services/session-cleanup';
 
 const CLEANUP_INTERVAL_MS = 5 * 60 * 1000;
 
@@ -19,5 +19,6 @@ export const cleanupJobs: Job[] = [
   deleteOldRushSessions,
   deleteOrphanedPhotoFiles,
   deleteUnusedPhotos,
+  disconnectEndedSessions,
   eraseExpiredAgeLocks,
 ].map((run) => ({ run, intervalMs: CLEANUP_INTERVAL_MS }));

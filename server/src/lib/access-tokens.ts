@@ -8,6 +8,12 @@ const ALGORITHM = 'HS256';
 const KEY_ALGORITHM = { name: 'HMAC', hash: 'SHA-256' };
 const AUDIENCE = 'charmade-app';
 
+export interface TokenClaims {
+  userId: string;
+  /** Null for a token that names no session, as those of release 1.0.0. */
+  sessionId: string | null;
+}
+
 const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
 
 /** Given raw bytes, jose would import the key again for every request. */
@@ -19,8 +25,8 @@ function getSigningKey(secret: string): Promise<webcrypto.CryptoKey> {
   return key;
 }
 
-export async function signAccessToken(secret: string, userId: string, now: Date): Promise<string> {
-  return new SignJWT()
+export async function signAccessToken(secret: string, userId: string, now: Date, sessionId?: string): Promise<string> {
+  return new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: ALGORITHM })
     .setSubject(userId)
     .setAudience(AUDIENCE)
@@ -29,12 +35,12 @@ export async function signAccessToken(secret: string, userId: string, now: Date)
     .sign(await getSigningKey(secret));
 }
 
-/** Returns the token's user id, or null when the token is malformed, forged or expired. */
-export async function verifyAccessToken(secret: string, token: string, now: Date): Promise<string | null> {
+/** Returns null when the token is malformed, forged or expired. */
+export async function verifyAccessToken(secret: string, token: string, now: Date): Promise<TokenClaims | null> {
   try {
     const options = { algorithms: [ALGORITHM], audience: AUDIENCE, currentDate: now };
-    const { payload } = await jwtVerify(token, await getSigningKey(secret), options);
-    return payload.sub ?? null;
+    const { payload } = await jwtVerify<{ sid?: string }>(token, await getSigningKey(secret), options);
+    return payload.sub ? { userId: payload.sub, sessionId: payload.sid ?? null } : null;
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;

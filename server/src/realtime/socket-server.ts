@@ -6,9 +6,10 @@ import { Server } from 'socket.io';
 import { createEventDispatcher } from './dispatcher';
 import { listenForEvents } from './event-queue';
 import { createPostgresAdapter } from './postgres-adapter';
-import { getUserRoom } from '../adapters/emitter';
+import { getSessionRoom, getUserRoom } from '../adapters/emitter';
+import type { TokenClaims } from '../lib/access-tokens';
 import { createFloodLimit } from '../lib/flood-limit';
-import { authorizeToken, authorizeUser } from '../services/access';
+import { authorizeSession, authorizeToken, authorizeUser } from '../services/access';
 import type { ServiceContext } from '../services/context';
 import { resolveApiError } from '../services/errors';
 import { startPresenceTracker } from '../services/presence';
@@ -37,8 +38,10 @@ export function serveSockets(io: Server, context: ServiceContext): () => Promise
 
   io.use(async (socket, next) => {
     try {
-      socket.data.userId = await authorizeToken(context, socket.handshake.auth.token, 'adult');
-      await floodLimit.consume(socket.data.userId);
+      const claims = await authorizeToken(context, socket.handshake.auth.token, 'adult');
+      await authorizeSession(context, claims.sessionId);
+      await floodLimit.consume(claims.userId);
+      socket.data = claims;
       next();
     } catch (error) {
       const reply = resolveApiError(context.logger, error).toReply();
@@ -47,10 +50,12 @@ export function serveSockets(io: Server, context: ServiceContext): () => Promise
   });
 
   io.on('connection', (socket) => {
-    const userId: string = socket.data.userId;
+    const { userId, sessionId }: TokenClaims = socket.data;
     void socket.join(getUserRoom(userId));
-    // A status change since the handshake could not find this socket in its room.
+    if (sessionId) void socket.join(getSessionRoom(sessionId));
+    // A status change or a sign-out since the handshake could not find this socket in its rooms.
     authorizeUser(context, userId, 'adult').catch(() => socket.disconnect(true));
+    authorizeSession(context, sessionId).catch(() => socket.disconnect(true));
     presence.addConnection({ socketId: socket.id, userId });
     socket.on('disconnect', () => presence.removeConnection(socket.id));
     socket.onAny(() => floodLimit.consume(userId).catch(() => socket.disconnect(true)));

@@ -25,6 +25,6 @@ export function registerAccessGuard(app: FastifyInstance, context: ServiceContex
     const { access = 'adult' } = request.routeOptions.config;
     if (request.is404 || access === 'public' || access === 'staff') return;
     const token = request.headers.authorization?.match(BEARER_TOKEN)?.[1];
-    request.userId = await authorizeToken(context, token, access);
+    request.userId = (await authorizeToken(context, token, access)).userId;
   });
 }

@@ -5,9 +5,11 @@ import { describe, expect, it } from 'vitest';
 
 import { sendRequest } from '../../../test/http';
 import { createOutdatedDatabase } from '../../../test/migrations';
+import { startPeerServer } from '../../../test/peer-server';
 import { TEST_SETTINGS } from '../../../test/server';
 import { setUpTestServer } from '../../../test/server-suite';
 import { createTestSession, signInByEmail } from '../../../test/sessions';
+import { connectTestSocket } from '../../../test/sockets';
 import { createTestUser } from '../../../test/users';
 import { createKeyedHash } from '../lib/keyed-hash';
 
@@ -133,16 +135,59 @@ describe('a superseded refresh token', () => {
 
     expect((await refreshTokens(otherToken)).status).toBe(200);
   });
+});
 
-  it("closes the user's sockets", async () => {
-    const user = await createTestUser(server, { hasProfile: false });
-    const { refreshToken } = await createTestSession(server, user.id);
-    await rotateToken(refreshToken, 3);
-    await user.connectSocket();
+describe.each([
+  ['a sign-out', signOut],
+  ['a replay', (refreshToken: string) => rotateToken(refreshToken, 3).then(() => refreshTokens(refreshToken))],
+])('a session that %s ends', (_description, endSession) => {
+  it('loses its socket, on another process too', async () => {
+    const { accessToken, refreshToken } = await startSession();
+    const { client } = await connectTestSocket(await startPeerServer(server), accessToken);
+
+    await endSession(refreshToken);
+
+    await expect.poll(() => client.connected).toBe(false);
+  });
+
+  it('cannot open a socket with an unexpired access token', async () => {
+    const { body: tokens } = await refreshTokens((await startSession()).refreshToken);
+
+    await endSession(tokens.refreshToken);
+
+    await expect(connectTestSocket(server, tokens.accessToken)).rejects.toHaveProperty('data.code', 'unauthorized');
+  });
+
+  it("leaves the socket of the user's other session open", async () => {
+    const { id } = await createTestUser(server, { hasProfile: false });
+    const socket = await connectTestSocket(server, (await createTestSession(server, id)).accessToken);
+
+    await endSession((await createTestSession(server, id)).refreshToken);
+
+    expect(await socket.sendEvent('game:join', {})).toMatchObject({ code: 'invalid_input' });
+  });
+});
+
+describe('a socket that stays open', () => {
+  it('outlasts its access token and a refresh', async () => {
+    const { accessToken, refreshToken } = await startSession();
+    const socket = await connectTestSocket(server, accessToken);
+    server.clock.advanceSeconds(secondsInDay);
 
     await refreshTokens(refreshToken);
+    await server.runCleanupJobs();
 
-    await expect.poll(() => server.io.sockets.sockets.size).toBe(0);
+    expect(await socket.sendEvent('game:join', {})).toMatchObject({ code: 'invalid_input' });
+  });
+
+  it('is closed by the cleanup job once its session has expired', async () => {
+    const socket = await connectTestSocket(server, (await startSession()).accessToken);
+    await socket.sendEvent('game:join', {});
+    server.clock.advanceSeconds(90 * secondsInDay);
+
+    await server.runCleanupJobs();
+
+    await expect.poll(() => socket.client.connected).toBe(false);
   });
 });
 

@@ -43,8 +43,9 @@ export async function createSession(context: ServiceContext, db: Queryable, user
   const { tokenSecret } = context.config;
   const now = context.clock.now();
   const refreshToken = generateRefreshToken();
-  await insertSession(db, userId, hashRefreshToken(tokenSecret, refreshToken), addDays(now, SESSION_IDLE_TIMEOUT_DAYS));
-  return { accessToken: await signAccessToken(tokenSecret, userId, now), refreshToken };
+  const tokenHash = hashRefreshToken(tokenSecret, refreshToken);
+  const session = await insertSession(db, userId, tokenHash, addDays(now, SESSION_IDLE_TIMEOUT_DAYS));
+  return { accessToken: await signAccessToken(tokenSecret, userId, now, session.id), refreshToken };
 }
 
 export async function signIn(
@@ -63,8 +64,7 @@ async function revokeReplayedSession(context: ServiceContext, hashes: RefreshTok
   const session = await deleteReplayedSession(context.pool, hashes, now, subSeconds(now, REPLAY_GRACE_SECONDS));
   if (!session) return;
   context.logger.warn({ userId: session.userId }, 'session revoked after a refresh token replay');
-  // A socket's token is checked only at its handshake. The user's other sessions reconnect.
-  context.emitter.disconnectUser(session.userId);
+  context.emitter.disconnectSession(session.id);
 }
 
 /** Rotates the refresh token. The old token can repeat this refresh until the new one is used. */
@@ -78,11 +78,12 @@ export async function refreshSession(context: ServiceContext, refreshToken: stri
     throw createUnauthorizedError();
   }
   return {
-    accessToken: await signAccessToken(tokenSecret, session.userId, now),
+    accessToken: await signAccessToken(tokenSecret, session.userId, now, session.id),
     refreshToken: deriveNextRefreshToken(tokenSecret, refreshToken),
   };
 }
 
 export async function signOut(context: ServiceContext, refreshToken: string): Promise<void> {
-  await deleteSession(context.pool, deriveRefreshTokenHashes(context.config.tokenSecret, refreshToken));
+  const session = await deleteSession(context.pool, deriveRefreshTokenHashes(context.config.tokenSecret, refreshToken));
+  if (session) context.emitter.disconnectSession(session.id);
 }
