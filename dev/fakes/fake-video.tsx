@@ -12,6 +12,8 @@ const EMPTY_STREAM: RtcStream = { getTracks: () => [] };
 class FakeVideoRoom implements VideoRoom {
   readonly store = createVideoRoomStore();
 
+  prepare(): void {}
+
   join(): void {
     this.store.setState({ connectionStatus: 'connected', remoteStream: EMPTY_STREAM, isPartnerCameraEnabled: true });
   }

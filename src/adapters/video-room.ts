@@ -19,6 +19,8 @@ export type VideoRoomStore = StoreApi<VideoRoomState>;
 /** The live video and audio between a game's two players. */
 export interface VideoRoom {
   readonly store: VideoRoomStore;
+  /** Sets up the connection ahead of `join`. It opens no device and sends the partner nothing. */
+  prepare(roomName: string): void;
   join(roomName: string): void;
   setCamera(isEnabled: boolean): void;
   setMic(isEnabled: boolean): void;

@@ -1,3 +1,4 @@
+import type { GameSnapshot } from '@charmade/contract/games';
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -20,8 +21,8 @@ export function useIsDeviceEnabled(device: MediaDevice): boolean {
   return useStore(useCall().deviceStore, ({ isEnabled }) => isEnabled[device]);
 }
 
-/** Owns a call for as long as the caller is mounted. `roomName` is null until the member has joined. */
-export function useCallLifecycle(roomName: string | null, isPartnerMuted: boolean): Call {
+/** Owns a call for as long as the caller is mounted. */
+export function useCallLifecycle({ roomName, hasJoined }: GameSnapshot, isPartnerMuted: boolean): Call {
   const { video, socket } = useAppServices();
   const [call] = useState(() => createCall(video, createSignalingChannel(socket)));
   const { room } = call;
@@ -29,17 +30,18 @@ export function useCallLifecycle(roomName: string | null, isPartnerMuted: boolea
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (!roomName) return;
-    room.join(roomName);
-    return () => room.leave();
-  }, [room, roomName]);
+    if (hasJoined) room.join(roomName);
+    else room.prepare(roomName);
+  }, [room, roomName, hasJoined]);
+
+  useEffect(() => () => room.leave(), [room]);
 
   // An effect runs after the commit that unmounts Pre-call's preview, so the camera is free by then.
   useEffect(() => {
-    if (!roomName) return;
+    if (!hasJoined) return;
     room.setCamera(isEnabled.camera);
     room.setMic(isEnabled.mic);
-  }, [room, roomName, isEnabled]);
+  }, [room, hasJoined, isEnabled]);
 
   useEffect(() => room.setPartnerMuted(isPartnerMuted), [room, isPartnerMuted]);
 

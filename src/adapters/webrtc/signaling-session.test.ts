@@ -9,7 +9,7 @@ const NEGOTIATION = { number: 1, sdp: 'offer', candidates: [] };
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-function createPeer(sessionId: string) {
+function createPeer(sessionId: string, { hasJoined = true } = {}) {
   const outbox: VideoSignal[] = [];
   const partnerStates: PeerState[] = [];
   const onPartnerSession = vi.fn();
@@ -19,7 +19,7 @@ function createPeer(sessionId: string) {
     onPartnerSession,
     onPartnerState: (state) => partnerStates.push(state),
   });
-  session.updateState({});
+  if (hasJoined) session.startSending();
   return { session, outbox, partnerStates, onPartnerSession };
 }
 
@@ -45,6 +45,39 @@ it('sends nothing once both states are acknowledged', async () => {
   await vi.advanceTimersByTimeAsync(10_000);
 
   expect([...maya.outbox, ...sam.outbox]).toEqual([]);
+});
+
+it('sends nothing before its own join, even in reply to the partner', async () => {
+  const maya = createPeer('maya', { hasJoined: false });
+  const sam = createPeer('sam');
+  maya.session.updateState({ negotiation: NEGOTIATION });
+
+  await deliverAllSignals(maya, sam);
+  await vi.advanceTimersByTimeAsync(10_000);
+  await deliverAllSignals(maya, sam);
+
+  expect(sam.partnerStates).toEqual([]);
+});
+
+it('withholds its offer until the partner has joined', async () => {
+  const maya = createPeer('maya');
+  maya.session.updateState({ negotiation: NEGOTIATION });
+
+  await vi.advanceTimersByTimeAsync(2_000);
+
+  expect(maya.outbox.map(({ state }) => state.negotiation)).toEqual([null, null, null]);
+});
+
+it('delivers a prepared offer with the first signal to a partner who joined earlier', async () => {
+  const maya = createPeer('maya', { hasJoined: false });
+  const sam = createPeer('sam');
+  maya.session.updateState({ negotiation: NEGOTIATION });
+  await deliverAllSignals(maya, sam);
+
+  maya.session.startSending();
+  await deliverAllSignals(maya, sam);
+
+  expect(sam.partnerStates.map(({ negotiation }) => negotiation)).toEqual([NEGOTIATION]);
 });
 
 it('delivers both latest states, whichever signals are lost, repeated or reordered', async () => {

@@ -5,18 +5,22 @@ const RESEND_INTERVAL_MS = 2_000;
 interface SignalingSessionOptions {
   sessionId: string;
   sendSignal(signal: VideoSignal): Promise<unknown>;
-  /** Called when the partner joins, and again when their app restarts or they tap Retry. */
-  onPartnerSession(): void;
+  /** Called when the partner joins, and with `isReplacement` when their app restarts or they tap Retry. */
+  onPartnerSession(isReplacement: boolean): void;
   onPartnerState(state: PeerState): void;
 }
 
-/** Keeps two peers' states in sync over a channel that may lose, repeat or reorder signals. */
+/**
+ * Keeps two peers' states in sync over a channel that may lose, repeat or reorder signals. It sends nothing before
+ * `startSending`, and no negotiation before the partner's first signal, so addresses pass only once both have joined.
+ */
 export class SignalingSession {
   private state: PeerState = { isCameraEnabled: false, isMicEnabled: false, negotiation: null };
   private sequence = 0;
   private acknowledgedSequence = -1;
   private partnerRevision: VideoSignal['revision'] | null = null;
   private readonly partnerSessionIds = new Set<string>();
+  private hasStarted = false;
   private isSending = false;
   private isSendQueued = false;
   private readonly resendTimer = setInterval(() => {
@@ -24,6 +28,11 @@ export class SignalingSession {
   }, RESEND_INTERVAL_MS);
 
   constructor(private readonly options: SignalingSessionOptions) {}
+
+  startSending(): void {
+    this.hasStarted = true;
+    void this.sendState();
+  }
 
   updateState(changes: Partial<PeerState>): void {
     this.state = { ...this.state, ...changes };
@@ -41,8 +50,9 @@ export class SignalingSession {
 
     if (isOtherSession) {
       this.partnerSessionIds.add(revision.sessionId);
-      this.updateState({ negotiation: null });
-      this.options.onPartnerSession();
+      const isReplacement = previousRevision !== null;
+      this.updateState(isReplacement ? { negotiation: null } : {});
+      this.options.onPartnerSession(isReplacement);
     }
 
     const isForThisSession = receivedRevision?.sessionId === this.options.sessionId;
@@ -58,6 +68,7 @@ export class SignalingSession {
 
   /** Keeps one signal in flight. Changes made meanwhile, such as a burst of candidates, share the next one. */
   private async sendState(): Promise<void> {
+    if (!this.hasStarted) return;
     this.isSendQueued = true;
     if (this.isSending) return;
     this.isSending = true;
@@ -67,7 +78,7 @@ export class SignalingSession {
         revision: { sessionId: this.options.sessionId, sequence: this.sequence },
         receivedRevision: this.partnerRevision,
         isReplyRequested: this.acknowledgedSequence < this.sequence,
-        state: this.state,
+        state: this.partnerRevision ? this.state : { ...this.state, negotiation: null },
       };
       // A failed send is a lost signal, which `resendTimer` repeats.
       await this.options.sendSignal(signal).catch(() => {});

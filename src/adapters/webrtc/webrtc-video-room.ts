@@ -16,6 +16,7 @@ export class WebRtcVideoRoom implements VideoRoom {
   private readonly captures: Record<TrackKind, DeviceCapture>;
   private readonly remoteMedia: RemoteMedia;
   private roomName: string | null = null;
+  private hasJoined = false;
   private sessionId: string | null = null;
   private session: SignalingSession | null = null;
   private link: PeerLink | null = null;
@@ -46,12 +47,19 @@ export class WebRtcVideoRoom implements VideoRoom {
     };
   }
 
-  join(roomName: string): void {
+  prepare(roomName: string): void {
     this.closeSession();
     this.roomName = roomName;
     this.sessionId = this.primitives.createSessionId();
-    this.startConnectTimer();
     void this.requestAccess(roomName, this.sessionId);
+  }
+
+  join(roomName: string): void {
+    const isPrepared = roomName === this.roomName && this.link !== null;
+    if (!isPrepared) this.prepare(roomName);
+    this.hasJoined = true;
+    this.startConnectTimer();
+    this.session?.startSending();
   }
 
   setCamera(isEnabled: boolean): void {
@@ -67,7 +75,9 @@ export class WebRtcVideoRoom implements VideoRoom {
   }
 
   reconnect(): void {
-    if (this.roomName) this.join(this.roomName);
+    if (!this.roomName || !this.hasJoined) return;
+    this.closeSession();
+    this.join(this.roomName);
   }
 
   leave(): void {
@@ -91,7 +101,10 @@ export class WebRtcVideoRoom implements VideoRoom {
     const session = new SignalingSession({
       sessionId,
       sendSignal: (signal) => channel.sendSignal(roomName, signal),
-      onPartnerSession: () => this.openLink(session, access),
+      onPartnerSession: (isReplacement) => {
+        this.startConnectTimer();
+        if (isReplacement || !this.link) this.openLink(session, access);
+      },
       onPartnerState: (state) => this.applyPartnerState(state),
     });
     this.session = session;
@@ -101,6 +114,8 @@ export class WebRtcVideoRoom implements VideoRoom {
       channel.subscribeToReconnect(() => this.link?.restartIce()),
     );
     this.publishDeviceState();
+    if (this.hasJoined) session.startSending();
+    this.openLink(session, access);
   }
 
   private closeSession(): void {
@@ -110,11 +125,11 @@ export class WebRtcVideoRoom implements VideoRoom {
     this.session?.close();
     this.session = null;
     this.sessionId = null;
+    this.hasJoined = false;
   }
 
   private openLink(session: SignalingSession, access: RoomAccess): void {
     this.closeLink();
-    this.startConnectTimer();
     try {
       this.link = this.createLink(session, access);
     } catch {

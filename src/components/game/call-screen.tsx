@@ -37,7 +37,7 @@ export default function CallScreen({
   onSafetyPress: () => void;
   onLeave: () => void;
 }): ReactNode {
-  const call = useCallLifecycle(game.hasJoined ? game.roomName : null, isPartnerHidden);
+  const call = useCallLifecycle(game, isPartnerHidden);
   const [isLeaveSheetVisible, setIsLeaveSheetVisible] = useState(false);
   const openLeaveSheet = (): void => setIsLeaveSheetVisible(true);
 
