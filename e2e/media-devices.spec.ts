@@ -27,16 +27,17 @@ async function recordCapturedTracks(page: Page): Promise<() => Promise<string[]>
     );
 }
 
-/** Records each peer connection that the page creates from now on. */
+/** Records each peer connection that the page negotiates from now on. */
 function recordConnections(page: Page): Promise<JSHandle<RTCPeerConnection[]>> {
   return page.evaluateHandle(() => {
     const connections: RTCPeerConnection[] = [];
-    window.RTCPeerConnection = class extends RTCPeerConnection {
-      constructor(configuration?: RTCConfiguration) {
-        super(configuration);
-        connections.push(this);
-      }
-    };
+    const { prototype } = RTCPeerConnection;
+    prototype.setRemoteDescription = new Proxy(prototype.setRemoteDescription, {
+      apply(setRemoteDescription, connection, args) {
+        connections.push(connection);
+        return Reflect.apply(setRemoteDescription, connection, args);
+      },
+    });
     return connections;
   });
 }
@@ -139,4 +140,27 @@ test('both players cap their video bitrate and keep the frame rate', async ({ se
       .poll(() => connections.evaluate(([connection]) => connection?.getSenders()[1]?.getParameters()))
       .toMatchObject({ encodings: [{ maxBitrate: 900_000 }], degradationPreference: 'maintain-framerate' });
   }
+});
+
+test('no description or address leaves either phone until both players have joined', async ({ server, openApp }) => {
+  const { maya, sam, path } = await createGameInPhase(server, 'waiting');
+  const [mayaSignals, samSignals]: [string[], string[]] = [[], []];
+  async function openPreCall(user: { id: string }, sentSignals: string[]): Promise<Page> {
+    const page = await openApp(user, { path: 'about:blank' });
+    page.on('websocket', (socket) =>
+      socket.on('framesent', ({ payload }) => payload.includes('video:signal') && sentSignals.push(String(payload))),
+    );
+    await page.goto(path);
+    await turnOnDevice(page, 'Camera');
+    return page;
+  }
+  const [mayaPage, samPage] = await Promise.all([openPreCall(maya, mayaSignals), openPreCall(sam, samSignals)]);
+
+  await clickButton(mayaPage, 'Join');
+  await expect.poll(() => mayaSignals.length).toBeGreaterThan(2);
+
+  expect(mayaSignals.filter((signal) => !signal.includes('"negotiation":null'))).toEqual([]);
+  expect(samSignals).toEqual([]);
+  await clickButton(samPage, 'Join');
+  await expectIncomingFrames(samPage, 'Maya');
 });

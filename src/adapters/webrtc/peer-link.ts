@@ -32,6 +32,8 @@ export class PeerLink {
   private localNegotiation: Negotiation | null = null;
   private remoteNegotiationNumber = 0;
   private remoteCandidateCount = 0;
+  private areTracksAttached = false;
+  private readonly sentTracks: Record<TrackKind, RtcTrack | null> = { audio: null, video: null };
 
   constructor(private readonly options: PeerLinkOptions) {
     this.connection = options.connection;
@@ -48,6 +50,8 @@ export class PeerLink {
   applyRemoteNegotiation(negotiation: Negotiation): void {
     this.enqueueStep(() => this.applyRemoteDescription(negotiation));
     this.enqueueStep(() => this.applyRemoteCandidates(negotiation));
+    // Last, because the answer and the candidates would wait for each `replaceTrack`.
+    this.enqueueStep(() => this.attachTracks());
   }
 
   /** Looks for a new network path when the current one is down. Only the offerer can start that. */
@@ -59,7 +63,10 @@ export class PeerLink {
 
   async updateLocalTrack(kind: TrackKind): Promise<void> {
     const sender = this.findTransceiver(kind)?.sender;
-    await sender?.replaceTrack(this.options.getLocalTrack(kind)).catch(() => this.reportError());
+    const track = this.options.getLocalTrack(kind);
+    if (!sender || track === this.sentTracks[kind]) return;
+    this.sentTracks[kind] = track;
+    await sender.replaceTrack(track).catch(() => this.reportError());
   }
 
   close(): void {
@@ -116,15 +123,11 @@ export class PeerLink {
     const { isOfferer } = this.options;
     const isAnswerToEarlierOffer = isOfferer && number !== this.localNegotiation?.number;
     if (number <= this.remoteNegotiationNumber || isAnswerToEarlierOffer) return;
-    const isFirstDescription = this.remoteNegotiationNumber === 0;
     this.remoteNegotiationNumber = number;
     this.remoteCandidateCount = 0;
 
     await this.connection.setRemoteDescription({ type: isOfferer ? 'answer' : 'offer', sdp });
-    if (this.isClosed) return;
-    // The answer goes first, because `createAnswer` would wait for each `replaceTrack`.
-    if (!isOfferer) await this.createAnswer(number);
-    if (isFirstDescription && !this.isClosed) this.attachTracks();
+    if (!isOfferer && !this.isClosed) await this.createAnswer(number);
   }
 
   private async createAnswer(number: number): Promise<void> {
@@ -142,7 +145,9 @@ export class PeerLink {
     await Promise.allSettled(newCandidates.map((candidate) => this.connection.addIceCandidate(candidate)));
   }
 
-  private attachTracks(): void {
+  private async attachTracks(): Promise<void> {
+    if (this.areTracksAttached || this.remoteNegotiationNumber === 0) return;
+    this.areTracksAttached = true;
     for (const kind of TRACK_KINDS) {
       const transceiver = this.findTransceiver(kind);
       if (!transceiver?.receiver.track) throw new Error(`The remote description has no ${kind} section`);
