@@ -41,6 +41,7 @@ it('gives a player relay-only access to the configured TURN server', async () =>
 
 it('relays a signal to the partner only', async () => {
   const { game, maya, sam } = await createConnectedGame(server);
+  await maya.socket.sendEvent('game:join', { gameId: game.id });
 
   await maya.socket.sendEvent('video:signal', { roomName: game.id, signal });
 
@@ -48,8 +49,21 @@ it('relays a signal to the partner only', async () => {
   expect(maya.socket.listPayloads('video:signal')).toEqual([]);
 });
 
+it.each([
+  ['maya', 'sam'],
+  ['sam', 'maya'],
+] as const)('refuses a signal from %s while only %s has joined', async (senderName, partnerName) => {
+  const { game, [senderName]: sender, [partnerName]: partner } = await createConnectedGame(server);
+  await partner.socket.sendEvent('game:join', { gameId: game.id });
+
+  const reply = await sender.socket.sendEvent('video:signal', { roomName: game.id, signal });
+
+  expect(reply).toMatchObject({ code: 'wrong_phase' });
+});
+
 it('refuses the 101st signal in a second', async () => {
   const { game, maya } = await createConnectedGame(server);
+  await game.playUntil('ready');
   const sendSignal = () => maya.socket.sendEvent('video:signal', { roomName: game.id, signal });
   await Promise.all(Array.from({ length: 100 }, sendSignal));
 
