@@ -87,14 +87,21 @@ test('the next 30 cards and their photos are loaded before the first swipe', asy
   }
 });
 
-test('with 2 s of delay on every API call, 30 quick swipes never leave the deck without a card', async ({
+test('with 2 s of delay on every API call and photo, 30 quick swipes from a cold start show no blank card', async ({
   server,
   openApp,
 }) => {
-  await createTestCandidates(server, 60);
-  const page = await openApp(await createTestUser(server), { path: '/chats', reducedMotion: 'reduce' });
-  await page.route('**/v1/**', (route) => sleep(NETWORK_DELAY_MS).then(() => route.continue()));
-  await page.getByRole('tab', { name: 'Discover' }).click();
+  await createTestCandidates(server, 60, { photoCount: 1 });
+  const page = await openApp(await createTestUser(server), { path: 'about:blank', reducedMotion: 'reduce' });
+  const delaysByUrl = new Map<string, Promise<void>>();
+  // Routing turns Chromium's cache off, so a repeated photo request shares the delay of the first one.
+  await page.route('**/v1/**', async (route) => {
+    const url = route.request().url();
+    if (!url.includes('/photos/') || !delaysByUrl.has(url)) delaysByUrl.set(url, sleep(NETWORK_DELAY_MS));
+    await delaysByUrl.get(url);
+    await route.continue();
+  });
+  await page.goto('/');
   const topCard = page.getByTestId('top-card');
   await topCard.waitFor();
   const observation = await page.evaluateHandle(() => {
@@ -103,15 +110,21 @@ test('with 2 s of delay on every API call, 30 quick swipes never leave the deck 
     new MutationObserver(checkDeck).observe(document.body, { subtree: true, childList: true });
     return result;
   });
+  const positionsWithoutPhoto: number[] = [];
 
   for (let position = 1; position <= 30; position++) {
-    await page.getByLabel('Pass', { exact: true }).dispatchEvent('click');
     await sleep(SWIPE_INTERVAL_MS);
+    const hasPhoto = await topCard
+      .locator('img')
+      .evaluateAll((images: HTMLImageElement[]) => images.some((image) => image.naturalWidth > 0));
+    if (!hasPhoto) positionsWithoutPhoto.push(position);
+    await page.getByLabel('Pass', { exact: true }).dispatchEvent('click');
     await expect(topCard).toContainText(`Person ${position + 1},`);
   }
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   expect(await observation.jsonValue()).toEqual({ wasDeckEmpty: false });
+  expect(positionsWithoutPhoto).toEqual([]);
 });
 
 test('a restart without a connection shows the cached cards that were not swiped', async ({ server, openApp }) => {

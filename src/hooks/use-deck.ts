@@ -1,9 +1,9 @@
 import type { Candidate } from '@charmade/contract/candidates';
 import type { LikeKind } from '@charmade/contract/likes';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import { useAnswerActions } from '@/hooks/use-answers';
-import { usePhotoPrefetch } from '@/hooks/use-photo-prefetch';
+import { useIsFirstPhotoPending, usePhotoPrefetch } from '@/hooks/use-photo-prefetch';
 import { CARD_EXIT_DURATION_MS, type SwipeOptions } from '@/hooks/use-swipe-gesture';
 import { useAnswerStore } from '@/stores/answers';
 
@@ -37,6 +37,11 @@ export function useDeck(candidates: Candidate[]): Deck {
     ...firstPhotos.slice(0, PREFETCHED_PHOTO_COUNT).map(({ url }) => url),
   ]);
 
+  const isReady = !useIsFirstPhotoPending(queue[0]?.photos[0]?.thumbnailUrl) && queue.length > 0;
+  // The top card covers the others, so it is painted before they are rendered.
+  const isStackReady = useDeferredValue(isReady, false);
+  const stack = isReady ? queue.slice(0, isStackReady ? STACKED_CARD_COUNT : 1) : [];
+
   function swipeCard(candidate: Candidate, kind: LikeKind): boolean {
     if (!answerCandidate(candidate, kind)) return false;
     const swipedCard = { candidate, isTop: false, exitKind: kind };
@@ -45,12 +50,12 @@ export function useDeck(candidates: Candidate[]): Deck {
     return true;
   }
 
-  const stackedCards = queue.slice(0, STACKED_CARD_COUNT).map((candidate) => ({
+  const stackedCards = stack.map((candidate) => ({
     candidate,
     isTop: candidate.id === topId,
     entryKind: candidate.id === topCard?.id ? topCard.entryKind : undefined,
   }));
   // A card whose swipe fails at once is back in the queue before it has left the screen.
   const exitingCards = swipedCards.filter(({ candidate }) => !queue.some(({ id }) => id === candidate.id));
-  return { cards: [...stackedCards.reverse(), ...exitingCards], topCandidate: queue[0], swipeCard };
+  return { cards: [...stackedCards.reverse(), ...exitingCards], topCandidate: stack[0], swipeCard };
 }

@@ -20,7 +20,7 @@ export default function PhotoPager({
   const photoIndex = Math.min(selectedIndex, photos.length - 1);
   const photo = photos[photoIndex];
   const nextPhoto = photos[photoIndex + 1];
-  usePhotoPrefetch(nextPhoto ? [nextPhoto.url] : []);
+  usePhotoPrefetch(nextPhoto && !isDisabled ? [nextPhoto.url] : []);
 
   function showAdjacentPhoto(indexOffset: number): void {
     setSelectedIndex((photoIndex + indexOffset + photos.length) % photos.length);

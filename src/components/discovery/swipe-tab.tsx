@@ -19,10 +19,11 @@ export default function SwipeTab({ candidates }: { candidates: UnansweredList<Ca
   const { cards, topCandidate, swipeCard } = useDeck(candidates.items);
   const { canUndo, undoLastPass } = useUndoLastPass();
   const isEmpty = cards.length === 0;
+  const isExhausted = isEmpty && candidates.items.length === 0;
   useAnnouncement(topCandidate ? formatNameAndAge(topCandidate) : null);
 
-  if (isEmpty && candidates.error) return <ErrorState error={candidates.error} onRetry={candidates.refresh} />;
-  if (isEmpty && !candidates.hasMore) return <NoCandidates />;
+  if (isExhausted && candidates.error) return <ErrorState error={candidates.error} onRetry={candidates.refresh} />;
+  if (isExhausted && !candidates.hasMore) return <NoCandidates />;
   return (
     <>
       <View style={styles.deck}>
