@@ -5,7 +5,8 @@ import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from './test/chromium';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  // One more than the two cores of CI, because a flow often waits on an animation or a timer.
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
