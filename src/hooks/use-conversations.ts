@@ -10,11 +10,11 @@ import {
 import { useIsFocused } from 'expo-router';
 
 import { useAppServices } from '@/hooks/use-app-services';
-import { CURSOR_PAGING_OPTIONS, listPageItems } from '@/lib/pages';
-import { consentToConversation, getConversation, listConversations } from '@/repositories/conversations';
+import { listPageItems } from '@/lib/pages';
+import { consentToConversation, getConversation } from '@/repositories/conversations';
 import {
   CONVERSATION_REFETCH_INTERVAL_MS,
-  CONVERSATION_LIST_QUERY_KEY,
+  createConversationListQuery,
   findListedConversation,
   getConversationQueryKey,
   refetchConversation,
@@ -24,12 +24,10 @@ export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
   const { api } = useAppServices();
   const isFocused = useIsFocused();
   return useInfiniteQuery({
-    queryKey: CONVERSATION_LIST_QUERY_KEY,
-    queryFn: ({ pageParam, signal }) => listConversations(api, pageParam, signal),
-    ...CURSOR_PAGING_OPTIONS,
+    ...createConversationListQuery(api),
     select: ({ pages }) => listPageItems(pages),
     refetchInterval: isFocused && CONVERSATION_REFETCH_INTERVAL_MS,
-    meta: { isPersisted: true },
+    refetchOnMount: 'always',
   });
 }
 

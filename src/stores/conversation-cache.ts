@@ -4,15 +4,27 @@ import type { Page } from '@charmade/contract/pages';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { addMessageToHistory, addMessageToList, markReadInList, type PageUpdate } from '@/lib/conversation-pages';
-import { listPageItems } from '@/lib/pages';
+import { CURSOR_PAGING_OPTIONS, listPageItems } from '@/lib/pages';
+import type { ApiClient } from '@/repositories/api-client';
+import { listConversations } from '@/repositories/conversations';
+import type { PagedQuery } from '@/stores/query-cache';
 import { refetchQueries } from '@/stores/query-refetch';
 
 /** How often visible chat data is read again. A lost event that no later event follows leaves no gap to detect. */
 export const CONVERSATION_REFETCH_INTERVAL_MS = 60_000;
 
 export const CONVERSATIONS_QUERY_KEY = ['conversations'];
-export const CONVERSATION_LIST_QUERY_KEY = [...CONVERSATIONS_QUERY_KEY, 'list'];
+const CONVERSATION_LIST_QUERY_KEY = [...CONVERSATIONS_QUERY_KEY, 'list'];
 export const UNREAD_COUNT_QUERY_KEY = [...CONVERSATIONS_QUERY_KEY, 'unread-count'];
+
+export function createConversationListQuery(api: ApiClient): PagedQuery<Conversation> {
+  return {
+    queryKey: CONVERSATION_LIST_QUERY_KEY,
+    queryFn: ({ pageParam, signal }) => listConversations(api, pageParam, signal),
+    ...CURSOR_PAGING_OPTIONS,
+    meta: { isPersisted: true },
+  };
+}
 
 export function getConversationQueryKey(conversationId: string): QueryKey {
   return [...CONVERSATIONS_QUERY_KEY, 'detail', conversationId];

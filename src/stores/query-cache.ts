@@ -1,6 +1,6 @@
 import type { Page } from '@charmade/contract/pages';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, QueryClient, type QueryKey, type UseInfiniteQueryOptions } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import type { CacheStorage } from '@/adapters/storage';
@@ -9,6 +9,11 @@ const STALE_TIME_MS = 30_000;
 const PERSISTED_CACHE_MAX_AGE_MS = 24 * 60 * 60 * 1000;
 // Increase this when the shape of a persisted reply changes. The old cache is then fetched again.
 const CACHE_FORMAT_VERSION = '1';
+
+export type PagedQuery<Item> = Pick<
+  UseInfiniteQueryOptions<Page<Item>, Error, unknown, QueryKey, string | null>,
+  'queryKey' | 'queryFn' | 'initialPageParam' | 'getNextPageParam' | 'meta'
+>;
 
 export function createQueryClient(): QueryClient {
   // The API client already retries a slow request, and reports a missing connection as an error.

@@ -4,7 +4,12 @@ import { useAccount } from '@/hooks/use-account';
 import { useAppServices } from '@/hooks/use-app-services';
 import { useOnSocketConnect, useSocketEvent } from '@/hooks/use-socket';
 import { uploadPhoto } from '@/repositories/photos';
-import { cacheMessage, refetchAllConversations, refetchConversation } from '@/stores/conversation-cache';
+import {
+  cacheMessage,
+  createConversationListQuery,
+  refetchAllConversations,
+  refetchConversation,
+} from '@/stores/conversation-cache';
 import { messageDrafts } from '@/stores/message-drafts';
 import { outboxStore } from '@/stores/outbox';
 import { startOutboxSender } from '@/stores/outbox-sender';
@@ -18,7 +23,11 @@ export default function ChatSync(): null {
     cacheMessage(queryClient, conversationId, message, message.senderId === ownId),
   );
   useSocketEvent('conversation:changed', ({ conversationId }) => refetchConversation(queryClient, conversationId));
-  useOnSocketConnect(() => refetchAllConversations(queryClient));
+  useOnSocketConnect(async () => {
+    await refetchAllConversations(queryClient);
+    // Chats then opens without a skeleton. With `static`, a list that is already cached is not requested.
+    await queryClient.prefetchInfiniteQuery({ ...createConversationListQuery(api), staleTime: 'static' });
+  });
 
   useEffect(() => {
     const stopOutboxSender = startOutboxSender({
