@@ -12,12 +12,13 @@ export function countCodePoints(text: string): number {
 export function createTextSchema(label: string, minLength: number, maxLength: number): z.ZodString {
   const tooShortMessage =
     minLength === 1 ? `${label} can't be empty.` : `${label} needs at least ${minLength} characters.`;
-  const tooLongMessage = `${label} can be up to ${maxLength.toLocaleString('en-US')} characters.`;
+  // Formatted on demand, because the first `toLocaleString` initializes Intl, which would delay the app's start.
+  const formatTooLongMessage = (): string => `${label} can be up to ${maxLength.toLocaleString('en-US')} characters.`;
   return z
     .string()
     .trim()
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), `${label} has a character that we can't save.`)
     .refine((text) => countCodePoints(text) >= minLength, tooShortMessage)
-    .refine((text) => countCodePoints(text) <= maxLength, tooLongMessage)
+    .refine((text) => countCodePoints(text) <= maxLength, { error: formatTooLongMessage })
     .meta({ minLength, maxLength });
 }

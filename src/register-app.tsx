@@ -21,5 +21,7 @@ export function registerApp(dependencies: AppDependencies): void {
   }
 
   void SplashScreen.preventAutoHideAsync();
+  // Started before the first render, so storage and the server answer while the routes and fonts load.
+  void services.restoreSession();
   registerRootComponent(App);
 }

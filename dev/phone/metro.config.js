@@ -1,5 +1,5 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../../metro.base.cjs');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.resolve(__dirname, '../..')] };
+module.exports = { ...createMetroConfig(__dirname), watchFolders: [path.resolve(__dirname, '../..')] };

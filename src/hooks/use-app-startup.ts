@@ -5,20 +5,14 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useAppServices } from '@/hooks/use-app-services';
 import { useSessionStore } from '@/stores/session';
 import { fontAssets } from '@/theme/typography';
 
-/** Loads the fonts and the stored session, then hides the splash screen. Returns whether both are ready. */
+/** Loads the fonts, waits for the stored session, then hides the splash screen. Returns whether both are ready. */
 export function useAppStartup(): boolean {
-  const { restoreSession } = useAppServices();
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...MaterialCommunityIcons.font });
   const isSessionRestored = useSessionStore(({ status }) => status !== 'restoring');
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
-
-  useEffect(() => {
-    void restoreSession();
-  }, [restoreSession]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -11,14 +11,14 @@ import { useEffect, useState } from 'react';
 
 import { useAppServices } from '@/hooks/use-app-services';
 import { type UnansweredList, useUnansweredList } from '@/hooks/use-unanswered-list';
-import { CURSOR_PAGING_OPTIONS } from '@/lib/pages';
 import { hasErrorCode } from '@/lib/request-error';
-import { getDiscoverySuggestions, getUserProfile, listCandidates } from '@/repositories/candidates';
+import { getDiscoverySuggestions, getUserProfile } from '@/repositories/candidates';
 import { deleteAllPasses } from '@/repositories/likes';
 import { resetAnswers, useAnswerStore } from '@/stores/answers';
 import {
   CANDIDATE_LIST_QUERY_KEY,
   CANDIDATES_QUERY_KEY,
+  createCandidateListQuery,
   findCachedCandidate,
   PROFILES_QUERY_KEY,
   removeCachedCandidate,
@@ -32,12 +32,7 @@ const PRELOAD_THRESHOLD_COUNT = 20;
 /** The list that Swipe and Browse share. It loads the next page well before the member reaches its end. */
 export function useCandidates(): UnansweredList<Candidate> {
   const { api, queryClient } = useAppServices();
-  const query = useInfiniteQuery({
-    queryKey: CANDIDATE_LIST_QUERY_KEY,
-    queryFn: ({ pageParam }) => listCandidates(api, pageParam),
-    ...CURSOR_PAGING_OPTIONS,
-    meta: { isPersisted: true },
-  });
+  const query = useInfiniteQuery(createCandidateListQuery(api));
   const list = useUnansweredList(query, ({ id }) => id);
   const { items, answeredItems, loadMore } = list;
   const answers = useAnswerStore((state) => state.answers);

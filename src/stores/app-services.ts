@@ -6,6 +6,7 @@ import type { AppDependencies } from '@/adapters/app-dependencies';
 import { createTokenStore, type TokenStore } from '@/adapters/token-store';
 import { type ApiClient, createApiClient } from '@/repositories/api-client';
 import { createSocketClient, type SocketClient } from '@/repositories/socket-client';
+import { createCandidateListQuery } from '@/stores/discovery-cache';
 import { createQueryClient, restoreQueryCache } from '@/stores/query-cache';
 import { useSessionStore } from '@/stores/session';
 
@@ -49,12 +50,19 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
     }
   }
 
+  /** Requests Discover's first page beside the account, so neither waits for the other or for a screen to mount. */
+  function prefetchFirstScreen(): void {
+    void queryClient.prefetchQuery(createAccountQuery(api));
+    void queryClient.prefetchInfiniteQuery(createCandidateListQuery(api));
+  }
+
   async function restoreSession(): Promise<void> {
     // Unreadable tokens lead to Welcome, and an unreadable cache is fetched again.
     await Promise.allSettled([tokenStore.restoreTokens(), restoreQueryCache(queryClient, cacheStorage)]);
     const isSignedIn = tokenStore.getTokens() !== null;
     // The cache is saved with a delay, so it can outlive a sign-out when the app is ended straight after.
     if (!isSignedIn) queryClient.clear();
+    else prefetchFirstScreen();
     useSessionStore.setState({ status: isSignedIn ? 'signed_in' : 'signed_out' });
   }
 

@@ -3,7 +3,10 @@ import type { LikeAllowance } from '@charmade/contract/likes';
 import type { Page } from '@charmade/contract/pages';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
-import { listPageItems } from '@/lib/pages';
+import { CURSOR_PAGING_OPTIONS, listPageItems } from '@/lib/pages';
+import type { ApiClient } from '@/repositories/api-client';
+import { listCandidates } from '@/repositories/candidates';
+import type { PagedQuery } from '@/stores/query-cache';
 
 export const CANDIDATES_QUERY_KEY = ['candidates'];
 export const CANDIDATE_LIST_QUERY_KEY = [...CANDIDATES_QUERY_KEY, 'list'];
@@ -13,6 +16,15 @@ export const LIKE_ALLOWANCE_QUERY_KEY = ['like-allowance'];
 export const UNSEEN_MATCHES_QUERY_KEY = ['unseen-matches'];
 
 type CandidatePages = InfiniteData<Page<Candidate>, string | null>;
+
+export function createCandidateListQuery(api: ApiClient): PagedQuery<Candidate> {
+  return {
+    queryKey: CANDIDATE_LIST_QUERY_KEY,
+    queryFn: ({ pageParam }) => listCandidates(api, pageParam),
+    ...CURSOR_PAGING_OPTIONS,
+    meta: { isPersisted: true },
+  };
+}
 
 /** Drops the leading pages that `transform` leaves empty, so a refetch starts at the top and skips them. */
 function updateCandidatePages(

@@ -72,5 +72,6 @@ export function renderApp(url: string, options: RenderOptions = {}): AppServices
     initialUrl: url,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
+  void services.restoreSession();
   return services;
 }

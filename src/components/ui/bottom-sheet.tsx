@@ -42,6 +42,8 @@ export default function BottomSheet({
   const scrollRef = useRef<ScrollView>(null);
   const shouldShow = useIsFocused() && isVisible;
   const isQueued = shouldShow || isPresented;
+  const [hasOpened, setHasOpened] = useState(false);
+  if (shouldShow && !hasOpened) setHasOpened(true);
 
   useEffect(() => {
     if (!isQueued) return;
@@ -57,6 +59,8 @@ export default function BottomSheet({
     return () => subscription.remove();
   }, [hasFieldAtEnd]);
 
+  // Most sheets are never opened, so their screens do not pay for a modal.
+  if (!hasOpened) return null;
   return (
     <ReactNativeModal
       isVisible={shouldShow && isFirstInQueue}
