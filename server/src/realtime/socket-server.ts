@@ -39,8 +39,8 @@ export function serveSockets(io: Server, context: ServiceContext): () => Promise
   io.use(async (socket, next) => {
     try {
       const claims = await authorizeToken(context, socket.handshake.auth.token, 'adult');
-      await authorizeSession(context, claims.sessionId);
       await floodLimit.consume(claims.userId);
+      await authorizeSession(context, claims.sessionId);
       socket.data = claims;
       next();
     } catch (error) {
