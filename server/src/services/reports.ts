@@ -28,9 +28,12 @@ export async function createReport(context: ServiceContext, reporterId: string, 
 
   // A refusal commits too, so that it leaves no scheduled deletion.
   const isWithinLimit = await runInTransaction(context.pool, async (db) => {
-    await lockUsers(db, [reporterId, targetId]);
-    await cancelFileDeletions(db, photoIds);
-    if ((await countOtherReportsSince(db, report, subHours(now, 24))) >= MAX_REPORTS_PER_DAY) return false;
+    const [, , otherReportCount] = await Promise.all([
+      lockUsers(db, [reporterId, targetId]),
+      cancelFileDeletions(db, photoIds),
+      countOtherReportsSince(db, report, subHours(now, 24)),
+    ]);
+    if (otherReportCount >= MAX_REPORTS_PER_DAY) return false;
     // Copied before the commit, so that a killed process leaves no report without its photos.
     if (await insertReport(db, report, now)) await copyEvidencePhotos(context, photoCopies);
     return true;
