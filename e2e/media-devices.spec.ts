@@ -1,5 +1,6 @@
 import type { JSHandle, Page } from '@playwright/test';
 
+import { denyDevicePermissions } from './faults';
 import { expect, test } from './fixtures';
 import { createGameInPhase, type GameFixture } from './games';
 import { clickButton, expectIncomingFrames, getDeviceSwitch, getPartnerVideo, turnOnDevice } from '../test/game-pages';
@@ -93,10 +94,7 @@ for (const [ending, endCapture] of Object.entries(CAPTURE_ENDINGS)) {
 test('a denied camera stays off, and the app links to Settings', async ({ server, openApp }) => {
   const { maya, path } = await createGameInPhase(server, 'waiting');
   const page = await openApp(maya, { path });
-  await page.evaluate(() => {
-    navigator.mediaDevices.getUserMedia = () =>
-      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
-  });
+  await denyDevicePermissions(page);
 
   await getDeviceSwitch(page, 'Camera').click();
 

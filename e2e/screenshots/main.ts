@@ -12,10 +12,10 @@ import { serveBrowserExport } from '../../test/browser-export';
 import { clickButton, expectIncomingFrames, submitGuess, turnOnDevice } from '../../test/game-pages';
 import { advanceGameClock, createTestGame } from '../../test/games';
 import { startTestServer } from '../../test/server';
-import { getButton, getHeading, openTab } from '../tours/tour';
+import { getButton, getEnabledButton, getHeading, openTab } from '../controls';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../docs/screenshots');
-// Sam holds the phone. Discover lists the newest member first, so Maya is on top.
+// The first is the viewer. Discover lists the newest user first, so the last is the top card.
 const MEMBER_NAMES = ['Sam', 'Bea', 'Wren', 'Priya', 'Farah', 'Ada', 'Alex', 'Maya'];
 const CLUES = ['Penguin', 'Juggling', 'Titanic', 'Jet lag'];
 
@@ -70,7 +70,7 @@ async function captureGame(sam: Player, maya: Player): Promise<Buffer[]> {
   await game.playUntil('acting');
   await advanceGameClock(server, 18);
   for (const guess of ['duck', 'waiter?']) await submitGuess(maya.page, guess);
-  await sam.page.getByRole('button', { name: 'Give up', disabled: false }).waitFor();
+  await getEnabledButton(sam.page, 'Give up').waitFor();
   await expectIncomingFrames(sam.page, 'Maya');
   const acting = await captureScreen(sam.page);
 
@@ -88,8 +88,7 @@ async function captureGame(sam: Player, maya: Player): Promise<Buffer[]> {
   await game.playUntil('acting', 4);
   await advanceGameClock(server, 48);
   await game.playUntil('deciding');
-  await getButton(sam.page, 'Keep talking').waitFor();
-  await sam.page.getByRole('button', { name: 'Leave', disabled: false }).waitFor();
+  await getEnabledButton(sam.page, 'Keep talking').waitFor();
   return [preCall, acting, guessing, result, await captureScreen(sam.page)];
 }
 

@@ -1,4 +1,4 @@
-import { getHeading, type TourContext } from './tour';
+import type { TourContext } from './tour';
 import type { StaffRole } from '../../server/src/lib/staff';
 import { clickButton } from '../../test/game-pages';
 import { createMatchedPair } from '../../test/matches';
@@ -6,8 +6,8 @@ import { sendTestMessage } from '../../test/messages';
 import { createTestReport } from '../../test/reports';
 import { createTestRushSession } from '../../test/rush';
 import { signInTestStaff } from '../../test/staff';
-
-const DESKTOP_OPTIONS = { viewport: { width: 1280, height: 900 }, isMobile: false, hasTouch: false };
+import { openAdminConsole } from '../admin-console';
+import { getButton, getHeading } from '../controls';
 
 export async function tourAdminConsole({ server, openApp, inspectScreen }: TourContext): Promise<void> {
   const { firstUser: maya, secondUser: sam, conversationId } = await createMatchedPair(server);
@@ -15,7 +15,7 @@ export async function tourAdminConsole({ server, openApp, inspectScreen }: TourC
   await createTestReport(maya, sam, { reason: 'underage', text: 'He said so', conversationId, messageId });
   await createTestRushSession(server);
   const sessionId = await createTestRushSession(server, { startsInMinutes: 120 });
-  const page = await openApp(null, { path: '/admin', ...DESKTOP_OPTIONS });
+  const page = await openAdminConsole(openApp);
 
   async function inspectPages(role: StaffRole, paths: string[]): Promise<void> {
     const { cookies } = await signInTestStaff(server, role);
@@ -30,7 +30,10 @@ export async function tourAdminConsole({ server, openApp, inspectScreen }: TourC
   await page.getByLabel('Email address').fill('moderator@charmade.test');
   await clickButton(page, 'Send me a code');
   await inspectScreen('Staff code', getHeading(page, 'Check your email'));
-  await inspectPages('moderator', [`/members/${sam.id}`, '/reports']);
+  await inspectPages('moderator', [`/members/${sam.id}`]);
+  await clickButton(page, 'Ban');
+  await inspectScreen('Staff confirmation', getButton(page, 'Go back'));
+  await inspectPages('moderator', ['/reports']);
   await page.getByLabel('Find a member').fill('nobody@charmade.test');
   await clickButton(page, 'Find');
   await inspectScreen('Member search', getHeading(page, 'Find a member'));

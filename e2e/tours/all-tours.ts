@@ -1,17 +1,25 @@
 import { tourAdminConsole } from './admin';
-import { tourChats } from './chats';
+import { tourConversations } from './conversations';
 import { tourDiscovery } from './discovery';
-import { tourGame, tourRush } from './games';
+import { tourFailedMessages, tourFailedRequests } from './failures';
+import { tourGame } from './game';
+import { tourHello } from './hello';
+import { tourRefusals } from './refusals';
+import { tourRush } from './rush';
 import { tourSettings } from './settings';
 import { tourSignUp } from './sign-up';
 
-/** Between them, the tours open every screen of the app and every page of the admin console. */
+/** Between them, the tours open every screen of the app but the crash screen, and every page of the admin console. */
 export const TOURS_BY_AREA = {
   'sign-up': tourSignUp,
   discovery: tourDiscovery,
   settings: tourSettings,
-  chat: tourChats,
+  conversation: tourConversations,
+  Hello: tourHello,
   game: tourGame,
   Rush: tourRush,
+  'failed request': tourFailedRequests,
+  'failed message': tourFailedMessages,
+  refusal: tourRefusals,
   admin: tourAdminConsole,
 };

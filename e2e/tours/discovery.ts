@@ -1,15 +1,16 @@
 import { FREE_LIKES_PER_DAY } from '@charmade/contract/likes';
 
-import { closeSheet, getButton, getHeading, LONGEST_PROFILE, openTab, type TourContext } from './tour';
+import { LONGEST_PROFILE, type TourContext } from './tour';
 import { createTestCandidates, sendTestLike, setUsedLikeCount } from '../../test/discovery';
 import { clickButton } from '../../test/game-pages';
 import { createTestUser } from '../../test/users';
+import { closeSheet, getButton, getHeading, openTab } from '../controls';
 
 export async function tourDiscovery({ server, openApp, inspectScreen }: TourContext): Promise<void> {
-  const member = await createTestUser(server, { interests: ['Film'] });
+  const user = await createTestUser(server, { interests: ['Film'] });
   await createTestCandidates(server, 3, { photoCount: 1 });
-  await sendTestLike(await createTestUser(server, LONGEST_PROFILE), member);
-  const page = await openApp(member);
+  await sendTestLike(await createTestUser(server, LONGEST_PROFILE), user);
+  const page = await openApp(user);
 
   await inspectScreen('Swipe', page.getByTestId('top-card'));
   await openTab(page, 'Sparks');
@@ -23,10 +24,16 @@ export async function tourDiscovery({ server, openApp, inspectScreen }: TourCont
   await inspectScreen('Match', getHeading(page, "It's a match"));
   await clickButton(page, 'Close');
 
-  await setUsedLikeCount(server, member, FREE_LIKES_PER_DAY);
+  await setUsedLikeCount(server, user, FREE_LIKES_PER_DAY);
   await openTab(page, 'Swipe');
   await clickButton(page, 'Like');
   await inspectScreen('Like limit', getHeading(page, "You're out of likes"));
   await closeSheet(page, 'Get Gold');
   await inspectScreen('Gold', getButton(page, /^Get Gold for/));
+  await clickButton(page, /^Get Gold for/);
+  await inspectScreen('Gold owned', getHeading(page, 'You have Gold'));
+  await clickButton(page, 'Back');
+  await sendTestLike(await createTestUser(server, LONGEST_PROFILE), user);
+  await openTab(page, 'Sparks');
+  await inspectScreen('Sparks with Gold', getButton(page, /Open profile$/));
 }

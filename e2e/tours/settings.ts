@@ -1,13 +1,14 @@
-import { closeSheet, getButton, getHeading, LONGEST_PROFILE, type TourContext } from './tour';
+import { LONGEST_PROFILE, type TourContext } from './tour';
 import { clickButton } from '../../test/game-pages';
 import { createTestUser } from '../../test/users';
+import { closeSheet, getButton, getEnabledButton, getHeading } from '../controls';
 
 /** The Profile tab and every screen that it leads to. */
 export async function tourSettings({ server, openApp, inspectScreen }: TourContext): Promise<void> {
-  const member = await createTestUser(server, LONGEST_PROFILE);
+  const user = await createTestUser(server, LONGEST_PROFILE);
   const blockedUser = await createTestUser(server, LONGEST_PROFILE);
-  await member.sendRequest('PUT', `/blocks/${blockedUser.id}`);
-  const page = await openApp(member, { path: '/profile' });
+  await user.sendRequest('PUT', `/blocks/${blockedUser.id}`);
+  const page = await openApp(user, { path: '/profile' });
 
   await inspectScreen('Profile', getButton(page, 'Edit profile'));
   await clickButton(page, 'Edit profile');
@@ -18,7 +19,13 @@ export async function tourSettings({ server, openApp, inspectScreen }: TourConte
   await clickButton(page, 'Edit photo 2');
   await inspectScreen('Photo options', getButton(page, 'Make main photo'));
   await closeSheet(page, 'Make main photo');
-  await clickButton(page, 'Save');
+  await clickButton(page, 'Leeds');
+  await page.getByRole('textbox', { name: 'City' }).fill('london');
+  await inspectScreen('Change city', getButton(page, 'London').first());
+  await closeSheet(page, 'Cancel');
+  await clickButton(page, 'Back');
+  await inspectScreen('Discard changes', getEnabledButton(page, 'Discard'));
+  await closeSheet(page, 'Discard');
 
   await clickButton(page, 'Settings');
   await inspectScreen('Settings', page.getByRole('link', { name: 'Get help' }));
@@ -26,7 +33,6 @@ export async function tourSettings({ server, openApp, inspectScreen }: TourConte
   for (const [title, marker] of [
     ['Preferences', getButton(page, 'Save')],
     ['Notifications', page.getByRole('switch', { name: 'Matches' })],
-    ['Blocked users', getButton(page, /^Unblock/)],
     ['Community rules', supportLink],
     ['Privacy', supportLink],
   ] as const) {
@@ -34,6 +40,14 @@ export async function tourSettings({ server, openApp, inspectScreen }: TourConte
     await inspectScreen(title, marker);
     await clickButton(page, 'Back');
   }
+
+  await clickButton(page, 'Blocked users');
+  await inspectScreen('Blocked users', getButton(page, /^Unblock/));
+  await clickButton(page, /^Unblock/);
+  await inspectScreen('Unblock', getButton(page, 'Unblock'));
+  await closeSheet(page, 'Unblock');
+  await inspectScreen('No blocked users', getHeading(page, "You haven't blocked anyone"));
+  await clickButton(page, 'Back');
   await clickButton(page, 'Delete account');
-  await inspectScreen('Delete account', getHeading(page, 'Delete your account?'));
+  await inspectScreen('Delete account', getEnabledButton(page, 'Delete my account'));
 }

@@ -1,5 +1,5 @@
 import { MAX_BIO_LENGTH } from '@charmade/contract/profiles';
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import type { TestServer } from '../../test/server';
 import type { TestUserOptions } from '../../test/users';
@@ -21,21 +21,3 @@ export const LONGEST_PROFILE = {
   photoCount: 3,
   isOpenToHellos: true,
 } satisfies TestUserOptions;
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getHeading(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-export function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
-}
-
-/** Resolves once the sheet has gone, so the next screen is not inspected through it. */
-export async function closeSheet(page: Page, buttonName: string): Promise<void> {
-  await page.getByRole('dialog').getByRole('button', { name: buttonName, exact: true }).click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-}
