@@ -1,21 +1,14 @@
 import type { Page } from '@playwright/test';
 
+import { dropConnection } from './faults';
 import { expect, test } from './fixtures';
 import { createMatchedPair } from '../test/matches';
 import { listAllMessages, pauseTestConversation, sendTestMessage } from '../test/messages';
 import { createTestImage } from '../test/photos';
-import type { TestServer } from '../test/server';
 
 async function sendText(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).click();
-}
-
-/** Closes the app's socket and refuses new ones, until the page's context goes online again. */
-async function dropConnection(server: TestServer, page: Page): Promise<void> {
-  await expect.poll(() => server.io.sockets.sockets.size).toBe(1);
-  await page.context().setOffline(true);
-  for (const socket of server.io.sockets.sockets.values()) socket.disconnect(true);
 }
 
 test('the partner sees typing, then the message', async ({ server, openApp }) => {
@@ -73,6 +66,20 @@ test('scrolling up loads the earlier messages', async ({ server, openApp }) => {
     await page.mouse.wheel(0, -1500);
     await expect(page.getByRole('button', { name: 'Maya: Line 0' })).toBeInViewport({ timeout: 200 });
   }).toPass();
+});
+
+test('the latest message stays in view when the keyboard takes half of the screen', async ({ server, openApp }) => {
+  const { firstUser, secondUser, conversationId } = await createMatchedPair(server);
+  for (let index = 0; index < 20; index++) await sendTestMessage(server, firstUser, conversationId, `Line ${index}`);
+  const page = await openApp(secondUser, { path: `/conversations/${conversationId}` });
+  const latestMessage = page.getByRole('button', { name: 'Maya: Line 19' });
+  await expect(latestMessage).toBeInViewport({ ratio: 1 });
+
+  // A keyboard rises over several frames.
+  for (const height of [740, 640, 540, 476]) await page.setViewportSize({ width: 375, height });
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeInViewport({ ratio: 1 });
+  await expect(latestMessage).toBeInViewport({ ratio: 1 });
 });
 
 test('messages missed while offline appear after the reconnect', async ({ server, openApp }) => {

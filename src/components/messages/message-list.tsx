@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef, useState } from '
 import { StyleSheet, View } from 'react-native';
 
 import MessageRow, { type MessageActions } from '@/components/messages/message-row';
+import { useEndAnchoring } from '@/hooks/use-end-anchoring';
 import { buildTimeline, type TimelineItem } from '@/lib/message-timeline';
 import type { PendingMessage } from '@/lib/pending-messages';
 import { spacing } from '@/theme/tokens';
@@ -35,6 +36,7 @@ export default function MessageList({
   onStartReached?: () => void;
 }): ReactNode {
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const anchoringProps = useEndAnchoring(listRef);
   // Rows are recycled, so the list remembers which photos were uncovered.
   const [uncoveredIds, setUncoveredIds] = useState<string[]>([]);
   const timeline = buildTimeline(messages, pendingMessages, ownId);
@@ -69,6 +71,7 @@ export default function MessageList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
+      {...anchoringProps}
     />
   );
 }
