@@ -1,9 +1,17 @@
+import type { Locator } from '@playwright/test';
 import { addMinutes } from 'date-fns';
 
 import { expect, test } from './fixtures';
 import { createGameInPhase } from './games';
 import { clickButton, expectIncomingFrames, getDeviceSwitch, getPartnerVideo, turnOnDevice } from '../test/game-pages';
 import { advanceGameClock } from '../test/games';
+
+async function checkOverlap(first: Locator, second: Locator): Promise<boolean> {
+  const getRect = (locator: Locator) => locator.evaluate((element) => element.getBoundingClientRect());
+  const firstRect = await getRect(first);
+  const { left, right, top, bottom } = await getRect(second);
+  return firstRect.left < right && firstRect.right > left && firstRect.top < bottom && firstRect.bottom > top;
+}
 
 test('a restart returns to the same round, role, clue and time, on a phone whose clock is wrong', async ({
   server,
@@ -38,6 +46,25 @@ test('the actor, the timer and the focused guess field fit above the keyboard', 
     await expect(element).toBeInViewport({ ratio: 1 });
   }
   await expect(guessField).toBeFocused();
+});
+
+test('the longest guesses and the own tile leave the partner status clear on a small phone', async ({
+  server,
+  openApp,
+}) => {
+  const { game, maya, sam, path } = await createGameInPhase(server, 'acting');
+  const page = await openApp(maya, { path, viewport: { width: 320, height: 548 }, reducedMotion: 'reduce' });
+  await turnOnDevice(page, 'Camera');
+
+  for (const word of ['duck ', 'swan ']) {
+    await game.performAction(sam, { type: 'guess', roundNumber: 1, text: word.repeat(20) });
+  }
+
+  const status = page.getByText("Sam's camera is off");
+  for (const element of [page.getByText(/^swan/), page.getByText(/^duck/), page.getByLabel('Your video')]) {
+    expect(await checkOverlap(element, status), `${element} overlaps the status`).toBe(false);
+  }
+  await expect(status).toBeInViewport({ ratio: 1 });
 });
 
 test('video returns after either player reloads, with their own devices off', async ({ server, openApp }) => {

@@ -69,16 +69,16 @@ describe('a link', () => {
   });
 
   it.each([
-    ['games', 'game_not_found', 'This game has ended', 'Back'],
-    ['hellos', 'hello_not_found', 'This Hello has ended', 'Back'],
-    ['matches', 'match_not_found', "This match isn't available any more.", 'Go back'],
-  ])('to an unknown id under /%s has a way back', async (resource, code, title, buttonName) => {
+    ['games', 'game_not_found', 'This game has ended', 'Go to Chats', 'Chats'],
+    ['hellos', 'hello_not_found', 'This Hello has ended', 'Go to Chats', 'Chats'],
+    ['matches', 'match_not_found', "This match isn't available any more.", 'Go back', 'Discover'],
+  ])('to an unknown id under /%s has a way back', async (resource, code, title, buttonName, tabName) => {
     const path = `/${resource}/00000000-0000-4000-8000-000000000099`;
     renderApp(path, { transport: new FakeTransport().setReply(`GET ${path}`, { code, message: 'Not found.' }, 404) });
     await screen.findByText(title);
 
     fireEvent.press(screen.getByRole('button', { name: buttonName }));
 
-    expect(await screen.findByRole('tab', { name: 'Discover', selected: true })).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: tabName, selected: true })).toBeOnTheScreen();
   });
 });

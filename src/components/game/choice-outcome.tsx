@@ -46,7 +46,8 @@ export default function ChoiceOutcome({ game, onExit }: { game: GameSnapshot; on
       )}
       {outcome === 'not_matched' && (
         <AppText variant="bodyMedium" color="onSurfaceVariant" isCentered style={styles.text}>
-          Thanks for playing. {conversationId ? 'Your chat pauses until you both say yes.' : 'Choices stay private.'}
+          {'Thanks for playing.\n'}
+          {conversationId ? 'Your chat pauses until you both say yes.' : 'Choices stay private.'}
         </AppText>
       )}
       {outcome === 'matched' && conversationId ? (

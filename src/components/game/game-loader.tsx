@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import GameFlow from '@/components/game/game-flow';
-import EmptyState from '@/components/ui/empty-state';
+import LiveScreenNotFound from '@/components/navigation/live-screen-not-found';
 import ErrorState from '@/components/ui/error-state';
 import LoadingState from '@/components/ui/loading-state';
 import SafeScreen from '@/components/ui/safe-screen';
@@ -25,7 +25,7 @@ export default function GameLoader({ gameId }: { gameId: string }): ReactNode {
     <SafeScreen>
       <ScreenHeader title="Charades" hasBackButton />
       {hasErrorCode(error, 'game_not_found') ? (
-        <EmptyState icon="drama-masks" title="This game has ended" message="You can start a new one from any chat." />
+        <LiveScreenNotFound icon="drama-masks" title="This game has ended" />
       ) : (
         <ErrorState error={error} onRetry={refetch} />
       )}

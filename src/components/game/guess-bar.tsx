@@ -4,15 +4,18 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import PillButton from '@/components/ui/pill-button';
+import RoundIconButton from '@/components/ui/round-icon-button';
 import TextField from '@/components/ui/text-field';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useGameCommand } from '@/hooks/use-game';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 /** Holds the typed text, so a keystroke renders nothing else. */
 export default function GuessBar({ gameId, roundNumber }: { gameId: string; roundNumber: number }): ReactNode {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const guessCommand = useGameCommand('game:guess');
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState('');
@@ -42,11 +45,16 @@ export default function GuessBar({ gameId, roundNumber }: { gameId: string; roun
         autoFocus
         autoCapitalize="none"
         autoComplete="off"
+        maxFontSizeMultiplier={1.5}
         maxLength={MAX_GUESS_LENGTH}
         containerStyle={styles.field}
         style={styles.input}
       />
-      <PillButton label="Submit" isCompact onPress={submitGuess} />
+      {hasLargeText ? (
+        <RoundIconButton label="Submit" icon="send" variant="primary" onPress={submitGuess} />
+      ) : (
+        <PillButton label="Submit" isCompact onPress={submitGuess} />
+      )}
     </View>
   );
 }
@@ -60,5 +68,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   field: { flex: 1 },
-  input: { minHeight: MIN_TOUCH_SIZE },
+  input: { minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.sm },
 });

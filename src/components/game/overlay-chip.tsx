@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import AppIcon, { type AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { radii, spacing } from '@/theme/tokens';
 
 const TONE_COLORS = {
@@ -16,27 +16,25 @@ const TONE_COLORS = {
 export default function OverlayChip({
   text,
   tone = 'neutral',
-  icon,
   isLarge = false,
   isBusy = false,
 }: {
   text: string;
   tone?: keyof typeof TONE_COLORS;
-  icon?: AppIconName;
   isLarge?: boolean;
   isBusy?: boolean;
 }): ReactNode {
   const { colors } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   const { fill, label } = TONE_COLORS[tone];
   return (
     <View style={[styles.chip, isLarge && styles.large, { backgroundColor: colors[fill] }]}>
-      {isBusy && <ActivityIndicator color={colors[label]} aria-hidden />}
-      {icon && <AppIcon name={icon} color={colors[label]} size={16} />}
+      {isBusy && !hasLargeText && <ActivityIndicator color={colors[label]} aria-hidden />}
       <AppText
         variant={isLarge ? 'headlineMedium' : 'titleSmall'}
         color={label}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        numberOfLines={isLarge ? 2 : 1}
+        maxFontSizeMultiplier={isLarge ? 1 : 1.3}
         style={styles.text}
       >
         {text}

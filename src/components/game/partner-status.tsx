@@ -1,6 +1,6 @@
 import type { UserSummary } from '@charmade/contract/user-summaries';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import OverlayChip from '@/components/game/overlay-chip';
@@ -12,11 +12,9 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 import { useCall } from '@/hooks/use-call';
 import type { GameConnection } from '@/hooks/use-game-heartbeat';
 import { isLongName } from '@/lib/long-names';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 const RECONNECTING_TEXT = 'Reconnecting…';
-// In less room, as with the keyboard open, the photo would touch the toggles and the member's own tile.
-const MIN_HEIGHT_FOR_PHOTO = 300;
 
 interface Placeholder {
   text: string;
@@ -28,20 +26,19 @@ export default function PartnerStatus({
   partner,
   connection,
   isHidden,
-  isBelowToggles,
+  isCompact,
   onShow,
 }: {
   partner: UserSummary;
   connection: GameConnection;
   isHidden: boolean;
-  /** Leaves room for the hint beside the microphone toggle. */
-  isBelowToggles: boolean;
+  /** Leaves out the photo. */
+  isCompact: boolean;
   onShow: () => void;
 }): ReactNode {
   const { colors } = useAppTheme();
   const { room } = useCall();
   const { connectionStatus, isPartnerCameraEnabled, isPartnerMicEnabled } = useStore(room.store);
-  const [hasRoomForPhoto, setHasRoomForPhoto] = useState(false);
 
   function getPlaceholder(): Placeholder | null {
     if (isHidden) return { text: 'Hidden and muted', action: { label: 'Show again', onPress: onShow } };
@@ -59,11 +56,12 @@ export default function PartnerStatus({
   useAnnouncement(isReconnecting ? RECONNECTING_TEXT : null);
 
   return (
-    <View
-      onLayout={({ nativeEvent }) => setHasRoomForPhoto(nativeEvent.layout.height >= MIN_HEIGHT_FOR_PHOTO)}
-      style={[StyleSheet.absoluteFill, styles.status, isBelowToggles && styles.belowToggles]}
+    <ScrollView
+      bounces={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={[styles.status, isCompact && styles.compactStatus]}
     >
-      {placeholder && hasRoomForPhoto && (
+      {placeholder && !isCompact && (
         <UserAvatar
           url={isHidden ? null : partner.thumbnailUrl}
           size={104}
@@ -72,21 +70,21 @@ export default function PartnerStatus({
       )}
       {isReconnecting && <OverlayChip text={RECONNECTING_TEXT} tone="accent" isBusy />}
       {placeholder && !isReconnecting && (
-        <AppText color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant={isCompact ? 'bodyMedium' : 'bodyLarge'}
+          color="onSurfaceVariant"
+          isCentered
+          maxFontSizeMultiplier={1.3}
+        >
           {placeholder.text}
         </AppText>
       )}
       {placeholder?.action && !isReconnecting && <PillButton {...placeholder.action} variant="outlined" isCompact />}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  status: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    paddingHorizontal: MIN_TOUCH_SIZE + spacing.md,
-  },
-  belowToggles: { paddingTop: 2 * MIN_TOUCH_SIZE + spacing.sm },
+  status: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  compactStatus: { gap: spacing.xs },
 });

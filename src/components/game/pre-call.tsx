@@ -34,6 +34,11 @@ function getJoinStatus({ hasPartnerJoined, partner }: GameSnapshot, connection: 
   return `${partner.displayName} ${hasPartnerJoined ? 'has joined' : 'is getting ready'}`;
 }
 
+function getFirstActorCaption({ role, partner }: GameSnapshot): string {
+  if (role === 'actor') return 'You act first';
+  return isLongName(partner.displayName) ? 'They act first' : `${partner.displayName} acts first`;
+}
+
 export default function PreCall({
   game,
   connection,
@@ -82,10 +87,7 @@ export default function PreCall({
         <SafetyButton variant="tonal" onPress={onSafetyPress} />
       </View>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <PreviewCard
-          hasJoined={hasJoined}
-          caption={game.role === 'actor' ? 'You act first' : `${partner.displayName} acts first`}
-        />
+        <PreviewCard hasJoined={hasJoined} caption={getFirstActorCaption(game)} />
         {listRules(game.roundCount).map(({ icon, text }) => (
           <View key={icon} style={styles.rule}>
             <AppIcon name={icon} color={colors.secondary} />

@@ -14,6 +14,9 @@ import { useGameCommand } from '@/hooks/use-game';
 import { formatOutcome, getAdvanceLabel } from '@/lib/game-text';
 import { spacing } from '@/theme/tokens';
 
+// The card shows too briefly to scroll to the points.
+const MAX_FONT_SCALE = 1.2;
+
 const OUTCOME_ICONS = { correct: 'check-circle', timed_out: 'timer-outline', given_up: 'flag-outline' } as const;
 
 export default function RoundResultCard({ game, result }: { game: GameSnapshot; result: RoundResult }): ReactNode {
@@ -41,12 +44,17 @@ export default function RoundResultCard({ game, result }: { game: GameSnapshot; 
     >
       <View style={styles.outcome}>
         <AppIcon name={OUTCOME_ICONS[result.outcome]} color={colors[outcomeColor]} />
-        <AppText variant="titleMedium" color={outcomeColor} style={styles.outcomeText}>
+        <AppText
+          variant="titleMedium"
+          color={outcomeColor}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.outcomeText}
+        >
           {formatOutcome(result)}
         </AppText>
       </View>
       <ClueText text={result.clueText} variant="displayMedium" />
-      <AppText color="onSurfaceVariant" isCentered>
+      <AppText color="onSurfaceVariant" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {isCorrect ? `${guesserName} guessed “${result.correctGuess}”` : 'That was a tricky one.'}
       </AppText>
       <ScaleIn style={styles.points}>

@@ -24,5 +24,5 @@ export default function SelfTile({ size }: { size: keyof typeof HEIGHT_RATIOS })
 }
 
 const styles = StyleSheet.create({
-  tile: { position: 'absolute', top: 0, right: 0, aspectRatio: 3 / 4, borderWidth: 2, borderColor: mediaColors.text },
+  tile: { aspectRatio: 3 / 4, borderWidth: 2, borderColor: mediaColors.text },
 });

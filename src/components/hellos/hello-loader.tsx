@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import HelloView from '@/components/hellos/hello-view';
-import EmptyState from '@/components/ui/empty-state';
+import LiveScreenNotFound from '@/components/navigation/live-screen-not-found';
 import ErrorState from '@/components/ui/error-state';
 import LoadingState from '@/components/ui/loading-state';
 import SafeScreen from '@/components/ui/safe-screen';
@@ -15,13 +15,7 @@ export default function HelloLoader({ helloId }: { helloId: string }): ReactNode
   function renderPlaceholder(): ReactNode {
     if (!error) return <LoadingState />;
     if (!hasErrorCode(error, 'hello_not_found')) return <ErrorState error={error} onRetry={refetch} />;
-    return (
-      <EmptyState
-        icon="hand-wave-outline"
-        title="This Hello has ended"
-        message="You can start a new one from any chat."
-      />
-    );
+    return <LiveScreenNotFound icon="hand-wave-outline" title="This Hello has ended" />;
   }
 
   if (hello) return <HelloView hello={hello} />;
