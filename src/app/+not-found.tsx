@@ -1,8 +1,9 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
 
-import { useHomePath } from '@/hooks/use-home-path';
+import { useGoBack } from '@/hooks/use-go-back';
 
-export default function NotFoundScreen(): ReactNode {
-  return <Redirect href={useHomePath()} />;
+/** Returns to the screen before the link. A redirect would mount that screen's layout a second time. */
+export default function NotFoundScreen(): null {
+  useFocusEffect(useGoBack());
+  return null;
 }

@@ -8,11 +8,10 @@ export function useIsLiveScreenOpen(): boolean {
   return /^\/(games|hellos)\//.test(usePathname());
 }
 
-/** Lets the Invite sheet appear over the calling game or Hello screen while that shows its ending. */
-export function useMarkLiveScreenEnded(hasEnded: boolean): void {
+/** Publishes the status of the calling game or Hello screen. Once it has ended, invites and links may cover it. */
+export function usePublishLiveScreenStatus(hasEnded: boolean): void {
   useEffect(() => {
-    if (!hasEnded) return;
-    useLiveScreenStore.setState({ hasEnded: true });
-    return () => useLiveScreenStore.setState({ hasEnded: false });
+    useLiveScreenStore.setState({ status: hasEnded ? 'ended' : 'running' });
+    return () => useLiveScreenStore.setState({ status: 'closed' });
   }, [hasEnded]);
 }

@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** Whether the open game or Hello screen shows its ending. */
-export const useLiveScreenStore = create<{ hasEnded: boolean }>(() => ({ hasEnded: false }));
+/** The state of the game or Hello screen. It is `ended` while that screen shows its ending. */
+export const useLiveScreenStore = create<{ status: 'closed' | 'running' | 'ended' }>(() => ({ status: 'closed' }));

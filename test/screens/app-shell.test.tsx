@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { MEMBER_ACCOUNT, renderApp } from './render-app';
 import { FakeTransport } from '../fakes/fake-transport';
@@ -66,6 +67,15 @@ describe('a link', () => {
     renderApp(path);
 
     expect(await screen.findByRole('tab', { name: tabName, selected: true })).toBeOnTheScreen();
+  });
+
+  it('to an unknown path leaves the running app on its screen', async () => {
+    renderApp('/settings');
+    await screen.findByText('Blocked users');
+
+    await act(async () => router.navigate('/unknown'));
+
+    expect(await screen.findByText('Blocked users')).toBeOnTheScreen();
   });
 
   it.each([

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, type AppStateStatus, DeviceEventEmitter, Platform } from 'react-native';
 
 import type { VideoPlatform } from '@/adapters/video-room';
+import { redirectSystemPath } from '@/app/+native-intent';
 
 import { pressButton } from './press-button';
 import { renderApp } from './render-app';
@@ -253,6 +254,15 @@ it.each<[string, Partial<GameSnapshot>]>([
   emitSnapshot(changes);
 
   await waitFor(() => expect(screen.getByRole('tab', { name: 'Rush' })).toBeSelected());
+});
+
+it.each([
+  ['acting', null],
+  ['abandoned', 'charmade://chats'],
+] as const)('resolves a link that arrives in phase %s to %s', async (phase, expectedPath) => {
+  await renderGame({ phase });
+
+  expect(redirectSystemPath({ path: 'charmade://chats' })).toBe(expectedPath);
 });
 
 it('returns from a date to the unsaved form that it interrupted', async () => {

@@ -54,6 +54,16 @@ describe('a notification', () => {
     expect(await screen.findByRole('tab', { name: 'Rush', selected: true })).toBeOnTheScreen();
   });
 
+  it('returns to the tabs underneath, and opens no second set', async () => {
+    const { emitNotification } = await renderSettings();
+    emitNotification(RUSH_NOTIFICATION);
+
+    fireEvent.press(screen.getByRole('link', { name: 'Rush is open. Check in now.' }));
+
+    await screen.findByRole('tab', { name: 'Rush', selected: true });
+    expect(screen.getAllByRole('tab', { name: 'Rush', includeHiddenElements: true })).toHaveLength(1);
+  });
+
   it('shows no banner when its category is off', async () => {
     const { emitNotification } = await renderSettings();
 

@@ -8,7 +8,7 @@ import SafetySheet from '@/components/safety/safety-sheet';
 import AppText from '@/components/ui/app-text';
 import { useExitGame } from '@/hooks/use-exit-game';
 import { useGameHeartbeat } from '@/hooks/use-game-heartbeat';
-import { useMarkLiveScreenEnded } from '@/hooks/use-is-live-screen-open';
+import { usePublishLiveScreenStatus } from '@/hooks/use-is-live-screen-open';
 import { useLeaveGame } from '@/hooks/use-leave-game';
 import { isFinalPhase, isGameOver } from '@/lib/game-phases';
 
@@ -25,7 +25,7 @@ export default function GameFlow({ game }: { game: GameSnapshot }): ReactNode {
 
   const connection = useGameHeartbeat(gameId, !isEnded);
   const exitGame = useExitGame(game, isSafetySheetVisible);
-  useMarkLiveScreenEnded(isEnded);
+  usePublishLiveScreenStatus(isEnded);
 
   function openSafetySheet(): void {
     setIsPartnerHidden(true);

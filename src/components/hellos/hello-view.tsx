@@ -9,7 +9,7 @@ import ChatFrame from '@/components/messages/chat-frame';
 import SafetySheet from '@/components/safety/safety-sheet';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
-import { useMarkLiveScreenEnded } from '@/hooks/use-is-live-screen-open';
+import { usePublishLiveScreenStatus } from '@/hooks/use-is-live-screen-open';
 import { getHelloResultKind } from '@/lib/hellos';
 
 /** A loaded Hello: its chat or its result, and the sheets that must outlast the change between the two. */
@@ -22,7 +22,7 @@ export default function HelloView({ hello }: { hello: HelloSnapshot }): ReactNod
   const requestLeave = (): void => setIsLeaving(true);
   const openSafetyMenu = (): void => setSafetySubject({});
 
-  useMarkLiveScreenEnded(resultKind !== null);
+  usePublishLiveScreenStatus(resultKind !== null);
   useHardwareBack(resultKind ? goBack : requestLeave);
 
   return (

@@ -14,7 +14,7 @@ export default function InviteHost(): ReactNode {
   useLiveScreenNavigation();
   const dismissedIds = useDismissedInviteStore(({ inviteIds }) => inviteIds);
   const nextInvite = useInvites().find((invite) => isAwaitingOwnAnswer(invite) && !dismissedIds.includes(invite.id));
-  const hasLiveScreenEnded = useLiveScreenStore(({ hasEnded }) => hasEnded);
+  const hasLiveScreenEnded = useLiveScreenStore(({ status }) => status === 'ended');
   const canShowSheet = !useIsLiveScreenOpen() || hasLiveScreenEnded;
   return <InviteSheet invite={canShowSheet && nextInvite ? nextInvite : null} />;
 }

@@ -21,10 +21,13 @@ export default function BannerHost(): ReactNode {
   }, [notification]);
 
   if (!notification) return null;
+  const path = getNotificationPath(notification);
+  // From a screen above the tabs, `navigate` would open a second set of tabs.
+  const shouldReturnToTabs = (): boolean => !notification.conversationId && router.canDismiss();
   return (
     <NotificationBanner
       notification={notification}
-      onPress={() => router.navigate(getNotificationPath(notification))}
+      onPress={() => (shouldReturnToTabs() ? router.dismissTo(path) : router.navigate(path))}
       onDismiss={dismissBanner}
     />
   );
