@@ -353,3 +353,63 @@ blockquote {
     background: var(--surface-variant);
   }
 }
+
+/* Phones */
+
+@media (width < 40rem) {
+  .site-header {
+    column-gap: 8px;
+    padding-inline: 16px;
+
+    & .brand {
+      width: 100%;
+    }
+
+    & nav a {
+      margin-inline-start: -12px;
+    }
+
+    & .muted {
+      display: none;
+    }
+  }
+
+  main,
+  .card {
+    padding: 16px;
+  }
+
+  nav a {
+    padding-inline: 12px;
+  }
+
+  [role='search'] label {
+    flex: 1;
+  }
+
+  /* Each row wraps, so the queue needs no horizontal scrolling. */
+  thead {
+    display: none;
+  }
+
+  tr {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    column-gap: 12px;
+
+    & + tr {
+      margin-top: 12px;
+      border-top: 1px solid var(--outline-variant);
+    }
+  }
+
+  td {
+    padding: 0;
+    border: 0;
+
+    &:has(.excerpt) {
+      width: 100%;
+    }
+  }
+}

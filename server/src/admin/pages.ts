@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
+import { formatDateOfBirth } from '@charmade/contract/age';
 import { tz } from '@date-fns/tz';
 import fastifyView from '@fastify/view';
 import { format } from 'date-fns';
@@ -26,7 +27,7 @@ export async function registerViews(app: FastifyInstance): Promise<void> {
     root: fileURLToPath(new URL('views', import.meta.url)),
     layout: 'layout.eta',
     production: true,
-    defaultContext: { formatUtcTime, homePages: HOME_PAGES },
+    defaultContext: { formatDateOfBirth, formatUtcTime, homePages: HOME_PAGES },
   });
 
   const stylesheet = await readFile(new URL('console.css', import.meta.url));
