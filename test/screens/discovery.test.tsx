@@ -61,6 +61,13 @@ describe('Swipe', () => {
     expect(await screen.findByText('Widen to 150 km')).toBeOnTheScreen();
   });
 
+  it('puts the comma in the text that a long name truncates', async () => {
+    renderApp('/', { transport: createTransport() });
+
+    expect(await screen.findByText('Maya,')).toHaveStyle({ flexShrink: 1 });
+    expect(screen.getByText('29')).toHaveStyle({ flexShrink: 0 });
+  });
+
   it('pages through the photos of the top card', async () => {
     renderApp('/', { transport: createTransport() });
 

@@ -175,6 +175,14 @@ describe('the Hello screen', () => {
     expect(await screen.findByText(title)).toBeOnTheScreen();
   });
 
+  it('tells a matched pair that "Not this time" pauses their chat', async () => {
+    const decision = { ownChoice: 'no', outcome: 'not_matched' } as const;
+
+    renderApp(HELLO_PATH, { transport: createTransport({ ...DECIDING_HELLO, decision, conversationId: INVITE.id }) });
+
+    expect(await screen.findByText(/Your chat pauses until you both say yes/)).toBeOnTheScreen();
+  });
+
   it("counts down on the server's clock", async () => {
     await renderActiveHello({ ...ACTIVE_HELLO, serverTime: '2026-06-15T12:01:01.000Z' });
 

@@ -31,6 +31,7 @@ export default function ConnectionNotice(): ReactNode {
       variant="labelLarge"
       color="onSurfaceVariant"
       isCentered
+      maxFontSizeMultiplier={1.3}
       style={[styles.notice, { backgroundColor: colors.surfaceVariant }]}
     >
       Waiting for a connection…

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   card: { flex: 1, borderRadius: radii.card, overflow: 'hidden' },
   details: { gap: spacing.xs, padding: spacing.lg, paddingTop: 88 },
   compactDetails: { gap: 0, padding: spacing.md, paddingTop: 48 },
-  header: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
   text: { gap: spacing.xs, pointerEvents: 'none' },
   fill: { flex: 1 },
   location: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -8,6 +8,7 @@ import NameAndAge from '@/components/discovery/name-and-age';
 import OverlayText from '@/components/discovery/overlay-text';
 import PhotoTile from '@/components/discovery/photo-tile';
 import RoundIconButton from '@/components/ui/round-icon-button';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { formatNameAndAge } from '@/lib/candidate-text';
 import { mediaColors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 
@@ -20,6 +21,7 @@ export default function SparkTile({
 }): ReactNode {
   const { age, sender } = spark;
   const router = useRouter();
+  const isNarrow = useIsNarrowScreen();
   const title = formatNameAndAge({ displayName: sender?.displayName ?? 'Someone', age });
 
   return (
@@ -29,7 +31,7 @@ export default function SparkTile({
         label={sender ? `${title}. Open profile` : `${title}. See who with Gold`}
         onPress={() => router.navigate(sender ? `/profiles/${sender.id}` : '/gold')}
       >
-        <View style={styles.caption}>
+        <View style={sender && isNarrow ? styles.captionAboveButton : styles.caption}>
           {sender ? (
             <NameAndAge displayName={sender.displayName} age={age} variant="titleMedium" />
           ) : (
@@ -61,6 +63,7 @@ export default function SparkTile({
 
 const styles = StyleSheet.create({
   caption: { marginEnd: MIN_TOUCH_SIZE, marginBottom: spacing.sm },
+  captionAboveButton: { marginBottom: MIN_TOUCH_SIZE - spacing.xs },
   hiddenNameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingStart: spacing.xs },
   hiddenName: {
     flex: 1,

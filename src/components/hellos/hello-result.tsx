@@ -76,6 +76,7 @@ export default function HelloResult({
         </AppText>
         <AppText color="onSurfaceVariant" isCentered>
           {message}
+          {kind === 'not_matched' && hello.conversationId && ' Your chat pauses until you both say yes.'}
         </AppText>
         {kind === 'pending' && <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={CHOICE_SECONDS} />}
       </ScrollView>

@@ -45,5 +45,5 @@ export default function InviteAnswerButtons({
 const styles = StyleSheet.create({
   buttons: { gap: spacing.sm },
   row: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
-  rowButton: { flexGrow: 1 },
+  rowButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

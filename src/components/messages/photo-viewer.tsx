@@ -1,4 +1,5 @@
 import type { Photo } from '@charmade/contract/photos';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -17,6 +18,7 @@ const MAX_ZOOM = 4;
 /** Covers its screen with one photo. It is not a modal, so an invite's sheet can still open above it. */
 export default function PhotoViewer({ photo, onClose }: { photo: Photo; onClose: () => void }): ReactNode {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const zoom = useSharedValue(1);
   const zoomStyle = useAnimatedStyle(() => ({ transform: [{ scale: zoom.get() }] }));
   const pinchGesture = Gesture.Pinch()
@@ -34,7 +36,7 @@ export default function PhotoViewer({ photo, onClose }: { photo: Photo; onClose:
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.viewer]}
     >
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <GestureDetector gesture={pinchGesture}>
         <Animated.View style={[styles.fill, zoomStyle]}>
           <RemoteImage

@@ -9,6 +9,7 @@ import AppText from '@/components/ui/app-text';
 import IconBadge from '@/components/ui/icon-badge';
 import RoundIconButton from '@/components/ui/round-icon-button';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { PRESSED_OPACITY, radii, spacing } from '@/theme/tokens';
 
 export default function NotificationBanner({
@@ -21,6 +22,7 @@ export default function NotificationBanner({
   onDismiss: () => void;
 }): ReactNode {
   const { colors } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   return (
     <Animated.View
@@ -33,7 +35,7 @@ export default function NotificationBanner({
         onPress={onPress}
         style={({ pressed }) => [styles.content, pressed && { opacity: PRESSED_OPACITY }]}
       >
-        <IconBadge icon={NOTIFICATION_ICONS[category]} size={44} />
+        {!hasLargeText && <IconBadge icon={NOTIFICATION_ICONS[category]} size={44} />}
         <View style={styles.text}>
           <AppText variant="titleMedium" numberOfLines={1}>
             {title}

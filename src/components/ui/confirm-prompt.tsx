@@ -7,6 +7,7 @@ import DelayedButton from '@/components/ui/delayed-button';
 import ErrorText from '@/components/ui/error-text';
 import IconBadge from '@/components/ui/icon-badge';
 import PillButton from '@/components/ui/pill-button';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { getErrorMessage, getSubmitLabel } from '@/lib/request-error';
 import { spacing } from '@/theme/tokens';
 
@@ -41,10 +42,11 @@ export default function ConfirmPrompt({
   onConfirm: () => void;
   onCancel: () => void;
 }): ReactNode {
+  const hasLargeText = useHasLargeText();
   const ConfirmButton = isIrreversible ? DelayedButton : PillButton;
   return (
     <>
-      <IconBadge icon={icon} />
+      {!hasLargeText && <IconBadge icon={icon} />}
       <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'headlineSmall' : 'headlineLarge'}>
         {title}
       </AppText>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { AppIconName } from '@/components/ui/app-icon';
 import AppText from '@/components/ui/app-text';
 import IconBadge from '@/components/ui/icon-badge';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { spacing } from '@/theme/tokens';
 
 /** Fills its parent with an icon, a sentence and the actions in `children`. */
@@ -18,9 +19,10 @@ export default function EmptyState({
   message?: string;
   children?: ReactNode;
 }): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <IconBadge icon={icon} size={80} />
+      {!hasLargeText && <IconBadge icon={icon} size={80} />}
       <AppText role="heading" variant="headlineSmall" isCentered>
         {title}
       </AppText>
