@@ -162,3 +162,18 @@ test('no description or address leaves either phone until both players have join
   await clickButton(samPage, 'Join');
   await expectIncomingFrames(samPage, 'Maya');
 });
+
+test('video connects after both sockets reconnect on Pre-call', async ({ server, openApp }) => {
+  const { maya, sam, path } = await createGameInPhase(server, 'waiting');
+  const [mayaPage, samPage] = await Promise.all([openApp(maya, { path }), openApp(sam, { path })]);
+  await turnOnDevice(mayaPage, 'Camera');
+  await clickButton(mayaPage, 'Join');
+  await samPage.getByText('Maya has joined').waitFor();
+
+  const refetches = [mayaPage, samPage].map((page) => page.waitForResponse('**/v1/games/*'));
+  server.io.disconnectSockets();
+  await Promise.all(refetches);
+  await clickButton(samPage, 'Join');
+
+  await expectIncomingFrames(samPage, 'Maya');
+});

@@ -26,22 +26,23 @@ export function useCallLifecycle({ roomName, hasJoined }: GameSnapshot, isPartne
   const { video, socket } = useAppServices();
   const [call] = useState(() => createCall(video, createSignalingChannel(socket)));
   const { room } = call;
-  const isEnabled = useStore(call.deviceStore, (state) => state.isEnabled);
+  const { isEnabled, isPreviewing } = useStore(call.deviceStore);
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (hasJoined) room.join(roomName);
-    else room.prepare(roomName);
-  }, [room, roomName, hasJoined]);
+    if (!hasJoined) return room.prepare(roomName);
+    room.join(roomName);
+    call.endPreview();
+  }, [call, room, roomName, hasJoined]);
 
   useEffect(() => () => room.leave(), [room]);
 
   // An effect runs after the commit that unmounts Pre-call's preview, so the camera is free by then.
   useEffect(() => {
-    if (!hasJoined) return;
+    if (isPreviewing) return;
     room.setCamera(isEnabled.camera);
     room.setMic(isEnabled.mic);
-  }, [room, hasJoined, isEnabled]);
+  }, [room, isPreviewing, isEnabled]);
 
   useEffect(() => room.setPartnerMuted(isPartnerMuted), [room, isPartnerMuted]);
 

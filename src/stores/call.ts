@@ -13,6 +13,8 @@ const DEVICE_LOST_MESSAGES: Record<MediaDevice, string> = {
 
 interface DeviceState {
   isEnabled: Record<MediaDevice, boolean>;
+  /** While true, Pre-call's preview holds the camera, and the room opens no device. */
+  isPreviewing: boolean;
   /** The device whose permission was last refused, until the member dismisses the explanation. */
   deniedDevice: MediaDevice | null;
 }
@@ -25,12 +27,18 @@ export interface Call {
   toggleDevice(device: MediaDevice): Promise<void>;
   handleDeviceLoss(device: MediaDevice): void;
   dismissDenial(): void;
+  /** Hands the enabled devices to the room. */
+  endPreview(): void;
   /** Turns both devices off, because the member can no longer see the call. */
   suspendDevices(): void;
 }
 
 export function createCall(video: VideoPlatform, channel: SignalingChannel): Call {
-  const deviceStore = createStore<DeviceState>(() => ({ isEnabled: DEVICES_OFF, deniedDevice: null }));
+  const deviceStore = createStore<DeviceState>(() => ({
+    isEnabled: DEVICES_OFF,
+    isPreviewing: true,
+    deniedDevice: null,
+  }));
   const devicesAwaitingPermission = new Set<MediaDevice>();
 
   function setDeviceEnabled(device: MediaDevice, isDeviceEnabled: boolean): void {
@@ -69,6 +77,7 @@ export function createCall(video: VideoPlatform, channel: SignalingChannel): Cal
     toggleDevice,
     handleDeviceLoss,
     dismissDenial: () => deviceStore.setState({ deniedDevice: null }),
+    endPreview: () => deviceStore.setState({ isPreviewing: false }),
     suspendDevices,
   };
 }

@@ -64,7 +64,9 @@ export interface AudioOutput {
 /** What a platform hands to `WebRtcVideoRoom`. */
 export interface WebRtcPrimitives {
   createSessionId(): string;
-  createConnection(configuration: IceConfiguration & { bundlePolicy: 'max-bundle' }): RtcConnection;
+  createConnection(
+    configuration: IceConfiguration & { bundlePolicy: 'max-bundle'; iceCandidatePoolSize: number },
+  ): RtcConnection;
   getUserMedia(constraints: CaptureConstraints): Promise<RtcStream>;
   createStream(remoteTrack: RtcTrack): RtcStream;
   /** Frees the native resources of a stream and of its local tracks. */

@@ -34,6 +34,10 @@ export class SignalingSession {
     void this.sendState();
   }
 
+  haveBothJoined(): boolean {
+    return this.hasStarted && this.partnerRevision !== null;
+  }
+
   updateState(changes: Partial<PeerState>): void {
     this.state = { ...this.state, ...changes };
     this.sequence += 1;
@@ -78,7 +82,7 @@ export class SignalingSession {
         revision: { sessionId: this.options.sessionId, sequence: this.sequence },
         receivedRevision: this.partnerRevision,
         isReplyRequested: this.acknowledgedSequence < this.sequence,
-        state: this.partnerRevision ? this.state : { ...this.state, negotiation: null },
+        state: this.haveBothJoined() ? this.state : { ...this.state, negotiation: null },
       };
       // A failed send is a lost signal, which `resendTimer` repeats.
       await this.options.sendSignal(signal).catch(() => {});

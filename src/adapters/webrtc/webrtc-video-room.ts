@@ -110,11 +110,17 @@ export class WebRtcVideoRoom implements VideoRoom {
     this.session = session;
     this.sessionCleanups.push(
       channel.subscribeToSignals(roomName, (signal) => session.receiveSignal(signal)),
-      // Candidates gathered while the phone was offline are useless, so gather again.
-      channel.subscribeToReconnect(() => this.link?.restartIce()),
+      channel.subscribeToReconnect(() => this.regatherCandidates(session, access)),
     );
     this.publishDeviceState();
     if (this.hasJoined) session.startSending();
+    this.openLink(session, access);
+  }
+
+  /** Candidates gathered offline, or on an earlier network, are useless. */
+  private regatherCandidates(session: SignalingSession, access: RoomAccess): void {
+    if (session.haveBothJoined()) return this.link?.restartIce();
+    session.updateState({ negotiation: null });
     this.openLink(session, access);
   }
 
@@ -140,7 +146,12 @@ export class WebRtcVideoRoom implements VideoRoom {
 
   private createLink(session: SignalingSession, { isOfferer, iceConfiguration }: RoomAccess): PeerLink {
     return new PeerLink({
-      connection: this.primitives.createConnection({ ...iceConfiguration, bundlePolicy: 'max-bundle' }),
+      // The pool lets the answerer gather its candidates before the offer arrives.
+      connection: this.primitives.createConnection({
+        ...iceConfiguration,
+        bundlePolicy: 'max-bundle',
+        iceCandidatePoolSize: 1,
+      }),
       isOfferer,
       getLocalTrack: (kind) => this.captures[kind].getTrack(),
       onLocalNegotiation: (negotiation) => session.updateState({ negotiation }),

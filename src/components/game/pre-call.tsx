@@ -13,6 +13,7 @@ import SafeScreen from '@/components/ui/safe-screen';
 import ScreenFooter from '@/components/ui/screen-footer';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useCall } from '@/hooks/use-call';
 import { useGameCommand } from '@/hooks/use-game';
 import type { GameConnection } from '@/hooks/use-game-heartbeat';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
@@ -53,10 +54,17 @@ export default function PreCall({
   const { gameId, partner, hasJoined } = game;
   const { colors } = useAppTheme();
   const isNarrow = useIsNarrowScreen();
+  const { endPreview } = useCall();
   const joinCommand = useGameCommand('game:join');
   const status = getJoinStatus(game, connection);
   const statusColor = game.hasPartnerJoined && connection === 'connected' ? 'success' : 'onSurfaceVariant';
   useAnnouncement(status);
+
+  function joinGame(): void {
+    joinCommand.mutate({ gameId });
+    // The camera reopens while the server answers.
+    endPreview();
+  }
 
   return (
     <SafeScreen>
@@ -87,7 +95,7 @@ export default function PreCall({
         <SafetyButton variant="tonal" onPress={onSafetyPress} />
       </View>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <PreviewCard hasJoined={hasJoined} caption={getFirstActorCaption(game)} />
+        <PreviewCard caption={getFirstActorCaption(game)} />
         {listRules(game.roundCount).map(({ icon, text }) => (
           <View key={icon} style={styles.rule}>
             <AppIcon name={icon} color={colors.secondary} />
@@ -103,7 +111,7 @@ export default function PreCall({
           label={hasJoined ? `Waiting for ${partner.displayName}…` : 'Join'}
           variant={hasJoined ? 'outlined' : 'primary'}
           isLoading={hasJoined || joinCommand.isPending}
-          onPress={() => joinCommand.mutate({ gameId })}
+          onPress={joinGame}
         />
       </ScreenFooter>
     </SafeScreen>

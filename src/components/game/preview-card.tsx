@@ -30,18 +30,19 @@ function CaptionedToggle({ device, name }: { device: MediaDevice; name: string }
 }
 
 /** Pre-call's picture of the member, with the camera and microphone toggles. */
-export default function PreviewCard({ hasJoined, caption }: { hasJoined: boolean; caption: string }): ReactNode {
+export default function PreviewCard({ caption }: { caption: string }): ReactNode {
   const { colors } = useAppTheme();
   const { height } = useWindowDimensions();
   const { CameraPreview, VideoView } = useAppServices().video;
-  const { room, handleDeviceLoss } = useCall();
+  const { room, deviceStore, handleDeviceLoss } = useCall();
+  const isPreviewing = useStore(deviceStore, (state) => state.isPreviewing);
   const localStream = useStore(room.store, (state) => state.localStream);
   const isCameraEnabled = useIsDeviceEnabled('camera');
   const photoUrl = useOwnThumbnailUrl();
 
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
-      {isCameraEnabled && !hasJoined && <CameraPreview onError={() => handleDeviceLoss('camera')} />}
+      {isCameraEnabled && isPreviewing && <CameraPreview onError={() => handleDeviceLoss('camera')} />}
       {localStream && <VideoView stream={localStream} isLocal />}
       {isCameraEnabled && <MediaScrim edge="bottom" style={styles.scrim} />}
       <OverlayChip text={caption} tone="accent" />
