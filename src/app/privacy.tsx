@@ -31,7 +31,7 @@ const SECTIONS: PolicySection[] = [
   {
     icon: 'shield-check-outline',
     title: 'What we keep for safety',
-    text: "Reports and their evidence outlast a deletion. If an account is locked, suspended, banned or under report, we keep a scrambled form of its address, so it can't start over.",
+    text: "Reports and their evidence outlast a deletion. If an account is locked, suspended, banned or under report, we keep a scrambled form of its address, so it can't start over. For any other deleted account we keep that for 90 days, in case of a late report.",
   },
 ];
 

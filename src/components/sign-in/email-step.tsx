@@ -16,8 +16,8 @@ import { useRequestSignInCode } from '@/hooks/use-sign-in';
 import { getErrorMessage, getSubmitLabel, hasErrorCode } from '@/lib/request-error';
 import { CONTROL_HEIGHT, spacing } from '@/theme/tokens';
 
-// Keeps the field's error and the button above the keyboard.
-const KEYBOARD_OFFSET = 2 * CONTROL_HEIGHT + spacing.md;
+// Keeps the button, and an error of up to three lines, above the keyboard.
+const KEYBOARD_OFFSET = 2 * (CONTROL_HEIGHT + spacing.md);
 
 export default function EmailStep({
   initialEmail,
