@@ -95,9 +95,10 @@ describe('an expired access token', () => {
     await getAccount(api);
     requestedRoutes.length = 0;
 
-    await getAccount((await startApp(secureStorage)).api);
+    const { queryClient } = await startApp(secureStorage);
 
-    expect(requestedRoutes).toEqual(['GET /v1/me']);
+    await expect.poll(() => queryClient.isFetching()).toBe(0);
+    expect(requestedRoutes.toSorted()).toEqual(['GET /v1/candidates', 'GET /v1/me']);
   });
 
   it('is refreshed for a socket handshake', async () => {
