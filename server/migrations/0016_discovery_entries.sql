@@ -66,14 +66,19 @@ $$;
 CREATE OR REPLACE TRIGGER profiles_index_for_discovery BEFORE INSERT OR UPDATE OF city_id, gender ON profiles
 FOR EACH ROW EXECUTE FUNCTION index_profile_for_discovery();
 
--- The one definition of the discovery filter. Callers check one profile at a time, so it looks up one swipe.
-CREATE OR REPLACE FUNCTION list_candidates(viewer discovery_viewers, at_time timestamptz) RETURNS SETOF profiles
+-- The one definition of the discovery filter, apart from the viewer's swipes.
+CREATE FUNCTION list_eligible_profiles(viewer discovery_viewers, at_time timestamptz) RETURNS SETOF profiles
 LANGUAGE sql STABLE PARALLEL SAFE AS $$
   SELECT profiles.*
   FROM profiles
   JOIN list_visible_users(viewer.user_id) AS users ON users.id = profiles.user_id
-  WHERE NOT profiles.is_paused
-    AND profiles.user_id <> viewer.user_id
-    AND (SELECT kind FROM likes WHERE from_id = viewer.user_id AND to_id = profiles.user_id) IS NULL
-    AND fits_preferences(viewer, profiles, at_time)
+  WHERE NOT profiles.is_paused AND profiles.user_id <> viewer.user_id AND fits_preferences(viewer, profiles, at_time)
+$$;
+
+-- Rush checks one profile at a time, so this looks up one swipe and does not read them all.
+CREATE OR REPLACE FUNCTION list_candidates(viewer discovery_viewers, at_time timestamptz) RETURNS SETOF profiles
+LANGUAGE sql STABLE PARALLEL SAFE AS $$
+  SELECT *
+  FROM list_eligible_profiles(viewer, at_time) AS profiles
+  WHERE (SELECT kind FROM likes WHERE from_id = viewer.user_id AND to_id = profiles.user_id) IS NULL
 $$;

@@ -52,8 +52,9 @@ export function listCandidateRows(
        SELECT candidates.*, spans.earth <-> viewer.earth AS distance
        FROM city_member_spans AS spans, LATERAL (
          SELECT candidate.*
-         FROM discovery_entries AS entries,
-              LATERAL (SELECT * FROM list_candidates(viewer, $2) WHERE user_id = entries.user_id LIMIT 1) AS candidate
+         FROM discovery_entries AS entries, LATERAL (
+           SELECT * FROM list_eligible_profiles(viewer, $2) WHERE user_id = entries.user_id LIMIT 1
+         ) AS candidate
          WHERE entries.city_id = spans.city_id
            AND entries.sequence_number < CASE WHEN spans.city_id = $4 THEN $5 ELSE 2147483647 END
            AND entries.date_of_birth BETWEEN bounds.first_birth_date AND bounds.last_birth_date
